@@ -1,0 +1,74 @@
+import type {Subscribable} from '../../helpers/events';
+import type {LinkErrorCode} from '../LinkError';
+import type {CameraIdentity, DiscoveredCamera} from '../types';
+
+export type ConnectionStatus =
+  | 'idle'
+  | 'scanning'
+  | 'pairing'
+  | 'wifi'
+  | 'streaming'
+  | 'reconnecting'
+  | 'failed';
+export type ConnectionStep =
+  | 'bluetooth'
+  | 'pairing'
+  | 'approval'
+  | 'wifi'
+  | 'video';
+export type ConnectionError =
+  | LinkErrorCode
+  | 'stepTimeout'
+  | 'approvalTimeout'
+  | 'videoTimeout'
+  | 'linkLost';
+
+export const RECONNECT_DELAYS_MS = [2000, 4000, 8000] as const;
+
+export interface ConnectionState {
+  status: ConnectionStatus;
+  /** Set while `status` is `failed`. */
+  error: ConnectionError | null;
+  /** The camera being connected, connected, or last failed. */
+  camera: CameraIdentity | null;
+  /** The step in progress, or the one that failed. */
+  step: ConnectionStep | null;
+  /** From 1 while `status` is `reconnecting`, else 0. */
+  reconnectAttempt: number;
+  /** Set in control-only mode, in which `status` stays `wifi`. */
+  controlOnlyCause: ConnectionError | null;
+  /** Whether commands reach the camera and it obeys them. */
+  isControlAvailable: boolean;
+}
+
+export const INITIAL_CONNECTION_STATE: ConnectionState = {
+  status: 'idle',
+  error: null,
+  camera: null,
+  step: null,
+  reconnectAttempt: 0,
+  controlOnlyCause: null,
+  isControlAvailable: false,
+};
+
+export interface CameraConnectionEvents {
+  state: (state: ConnectionState) => void;
+  cameraDiscovered: (camera: DiscoveredCamera) => void;
+  cameraPaired: (camera: CameraIdentity, wifiSsid: string) => void;
+  log: (message: string) => void;
+}
+
+/** Owns the order, time limits and retries of the CameraConnector steps. */
+export interface CameraConnection {
+  readonly events: Subscribable<CameraConnectionEvents>;
+  startScan(): void;
+  stopScan(): void;
+  /** Abandons any earlier attempt. */
+  connectCamera(camera: CameraIdentity, pairingId: string): void;
+  /** Connects to the failed camera again. */
+  retryConnection(): void;
+  /** In control-only mode, tries Wi-Fi and video again. */
+  retryVideo(): void;
+  /** Cancels an attempt or ends the connection. Stops motion and leaves a recording running. */
+  disconnect(): void;
+}

@@ -1,0 +1,9 @@
+export type Unsubscribe = () => void;
+
+/** The listening side of an event emitter. `Events` maps each event name to its listener type. */
+export interface Subscribable<Events> {
+  on<Name extends keyof Events>(
+    name: Name,
+    listener: Events[Name],
+  ): Unsubscribe;
+}

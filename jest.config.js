@@ -1,0 +1,18 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testEnvironment: './test/support/SkiaEnvironment.js',
+  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    './test/support/mockNativeLibraries.js',
+  ],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@shopify/react-native-skia|uilib-native|wix-react-native|@ant-design|@reduxjs|immer|react-redux|nanoevents))',
+  ],
+  fakeTimers: {enableGlobally: true},
+  // Screen tests transform the whole app on first use when the cache is cold.
+  testTimeout: 120000,
+};

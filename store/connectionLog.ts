@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const connectionLogSlice = createSlice({
+  name: 'connectionLog',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const discoverySlice = createSlice({
+  name: 'discovery',
+  initialState: {},
+  reducers: {},
+});

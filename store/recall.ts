@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const recallSlice = createSlice({
+  name: 'recall',
+  initialState: {},
+  reducers: {},
+});
