@@ -23,4 +23,6 @@ export interface VideoDecoder {
   /** `data` spans its whole ArrayBuffer. Returns false when the decoder must be restarted. */
   decodeAccessUnit(data: Uint8Array, isKeyframe: boolean): boolean;
   stop(): void;
+  /** Encodes `frame` with `createThumbnail`. */
+  captureThumbnail(isMirrored: boolean): Promise<string | null>;
 }
