@@ -1,0 +1,53 @@
+import type {FC, PropsWithChildren} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import type {ColorRole} from '../helpers/theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  iconColor?: ColorRole;
+  title: string;
+  description: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Explains why there is nothing to show. Its children are the buttons that resolve it. */
+export const EmptyState: FC<EmptyStateProps> = ({
+  icon,
+  iconColor = 'textSecondary',
+  title,
+  description,
+  style,
+  children,
+}) => (
+  <View style={[styles.container, style]}>
+    <Icon name={icon} size={28} color={iconColor} />
+    <AppText variant="strong" style={[styles.text, styles.title]}>
+      {title}
+    </AppText>
+    <AppText variant="secondary" color="textSecondary" style={styles.text}>
+      {description}
+    </AppText>
+    {children && <View style={styles.actions}>{children}</View>}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 20,
+    paddingVertical: 28,
+  },
+  text: {textAlign: 'center'},
+  title: {marginTop: 4},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 8,
+    marginTop: 8,
+  },
+});
