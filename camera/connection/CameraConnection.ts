@@ -20,6 +20,8 @@ export type ConnectionError =
   | LinkErrorCode
   | 'stepTimeout'
   | 'approvalTimeout'
+  /** The Wi-Fi step exceeded its time limit and the join continues. */
+  | 'wifiPending'
   | 'videoTimeout'
   | 'linkLost';
 
