@@ -1,19 +1,14 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import type {CameraFeature, CameraState} from '../camera/control/CameraControl';
-import {INITIAL_TELEMETRY} from '../camera/telemetry';
-
-const initialState: CameraState = {
-  ...INITIAL_TELEMETRY,
-  recording: false,
-  aeAfLocked: false,
-  trackingBox: null,
-  unsupportedFeatures: [],
-};
+import {
+  INITIAL_CAMERA_STATE,
+  type CameraFeature,
+  type CameraState,
+} from '../camera/control/CameraControl';
 
 export const cameraSlice = createSlice({
   name: 'camera',
-  initialState,
+  initialState: INITIAL_CAMERA_STATE,
   reducers: {
     setCameraState: (_state, action: PayloadAction<CameraState>) =>
       action.payload,

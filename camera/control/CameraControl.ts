@@ -1,6 +1,6 @@
 import type {Subscribable} from '../../helpers/events';
 import type {CommandResult} from '../CameraLink';
-import type {CameraTelemetry} from '../telemetry';
+import {INITIAL_TELEMETRY, type CameraTelemetry} from '../telemetry';
 import type {
   ExposureMode,
   FocusMode,
@@ -35,11 +35,20 @@ export interface ManualInputSettings {
 /** The telemetry with each unconfirmed change already applied, and the state that the app adds. */
 export interface CameraState extends CameraTelemetry {
   recording: boolean;
+  /** While set, `exposureMode` and `focusMode` are the modes that the release restores. */
   aeAfLocked: boolean;
   /** The box that was drawn, then the one that the camera reports; null when not tracking. */
   trackingBox: PictureBox | null;
   unsupportedFeatures: readonly CameraFeature[];
 }
+
+export const INITIAL_CAMERA_STATE: CameraState = {
+  ...INITIAL_TELEMETRY,
+  recording: false,
+  aeAfLocked: false,
+  trackingBox: null,
+  unsupportedFeatures: [],
+};
 
 /** Something that the user must be told. */
 export type ControlNotice =
@@ -47,6 +56,8 @@ export type ControlNotice =
   | {type: 'changeUnconfirmed'; feature: CameraFeature}
   | {type: 'zoomLimited'; maximumZoom: number}
   | {type: 'zoomBlockedByColorMode'}
+  | {type: 'evLimitedByShutter'}
+  | {type: 'subjectNotFound'}
   | {type: 'trackingLost'};
 
 export interface RecallOptions {
@@ -67,6 +78,7 @@ export interface CameraControlEvents {
 /** Operates a connected camera. One source moves the gimbal at a time: manual input, recall or tracking. */
 export interface CameraControl {
   readonly events: Subscribable<CameraControlEvents>;
+  getState(): CameraState;
   setManualInputSettings(settings: ManualInputSettings): void;
   /** `input` points the camera as the user sees it, before curve, inversion and selfie negation. */
   setStickInput(input: StickDeflection): void;
@@ -74,6 +86,8 @@ export interface CameraControl {
   /** `speed` is in -1…1; at 1 the zoom factor grows by ZOOM_DOUBLINGS_PER_SECOND. */
   setZoomInput(speed: number): void;
   releaseZoom(): void;
+  /** Releases the stick and the zoom. A recall or tracking continues. */
+  releaseManualInput(): void;
   /** Ends manual input, recall and tracking, and sends the first stops in the calling tick. */
   stopMotion(): void;
   recenterGimbal(): void;
@@ -89,13 +103,18 @@ export interface CameraControl {
   setWhiteBalance(whiteBalance: WhiteBalanceSetting): void;
   setFocusMode(mode: FocusMode): void;
   toggleRecording(): void;
-  /** What the camera reports once motion has settled; null when it reports no settled pose. */
+  /** What the camera reports once motion has settled; null when it does not settle or a new move starts first. */
   captureShot(): Promise<Shot | null>;
   /** Cancels an earlier recall. */
   recallShot(shot: Shot, options: RecallOptions): Promise<RecallResult>;
   cancelRecall(): void;
-  /** Before a disconnect, in the calling tick: stops motion, restores the camera's modes, clears timers. */
+  /**
+   * Before a disconnect, in the calling tick: stops motion and restores the camera's modes.
+   * Only the stop repeats follow, for 250 ms.
+   */
   releaseCamera(): void;
 }
 
+/** Stick deflections, zoom targets and stop repeats are sent at 20 Hz. */
+export const COMMAND_PERIOD_MS = 50;
 export const ZOOM_DOUBLINGS_PER_SECOND = 1.5;

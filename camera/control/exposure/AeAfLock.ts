@@ -1,0 +1,157 @@
+import {ignoreAbortError, waitForDelay} from '../../../helpers/async';
+import type {CameraTelemetry} from '../../telemetry';
+import type {PicturePoint} from '../../types';
+import type {ControlContext} from '../ControlContext';
+import type {FocusController} from '../FocusController';
+import {pollUntil} from '../pollUntil';
+import {runCommandSequence} from '../runCommandSequence';
+import {CONFIRMATION_TIMEOUT_MS, isRefusal} from '../state/PendingSettings';
+import type {ExposureController} from './ExposureController';
+import {
+  findLockedExposure,
+  shiftShutter,
+  type LockedExposure,
+} from './lockedExposure';
+import {roundEv} from './stops';
+
+/** The focus point also moves the metering. This is the time to adapt and report the new exposure. */
+const METERING_DELAY_MS = 800;
+
+type UserSettings = Pick<CameraTelemetry, 'exposureMode' | 'focusMode' | 'ev'>;
+
+interface ActiveLock {
+  /** Shown in place of the settings that emulate the lock. */
+  userSettings: UserSettings;
+  /** Set once the camera holds it. Stays null for a lock that began in manual exposure. */
+  exposure: LockedExposure | null;
+  abortController: AbortController;
+}
+
+/** The camera has no AE/AF lock, so this emulates one with AF-S and manual exposure. */
+export class AeAfLock {
+  private lock: ActiveLock | null = null;
+
+  constructor(
+    private readonly context: ControlContext,
+    private readonly exposure: ExposureController,
+    private readonly focus: FocusController,
+  ) {
+    context.link.events.on('telemetry', ({exposureMode}) => {
+      if (exposureMode === 'auto' && this.lock?.exposure) {
+        this.releaseLock();
+      }
+    });
+  }
+
+  /** Replaces an earlier lock, and meters again. */
+  engageLock(point: PicturePoint): void {
+    this.releaseLock();
+    const {exposureMode, focusMode, ev} = this.context.publisher.getState();
+    const lock: ActiveLock = {
+      userSettings: {exposureMode, focusMode, ev},
+      exposure: null,
+      abortController: new AbortController(),
+    };
+    this.setLock(lock);
+    this.sendLockCommands(lock, point).catch(ignoreAbortError);
+  }
+
+  /** Restores the earlier modes in the calling tick, except for `keptMode`, which the caller has just set. */
+  releaseLock(keptMode?: 'exposureMode' | 'focusMode'): void {
+    if (this.lock === null) {
+      return;
+    }
+    const {exposureMode, focusMode} = this.lock.userSettings;
+    this.lock.abortController.abort();
+    if (exposureMode === 'auto' && keptMode !== 'exposureMode') {
+      this.exposure.setExposureMode('auto');
+    }
+    if (focusMode === 'AF-C' && keptMode !== 'focusMode') {
+      this.focus.setFocusMode('AF-C');
+    }
+    this.setLock(null);
+  }
+
+  /** Whether the lock replaces automatic exposure, so that the camera's own EV has no effect. */
+  isHoldingExposure(): boolean {
+    return this.lock?.userSettings.exposureMode === 'auto';
+  }
+
+  /** Shifts the shutter by the stops that `ev` differs from the compensation at the time of the lock. */
+  setEv(ev: number): void {
+    const {lock} = this;
+    if (lock === null) {
+      return;
+    }
+    lock.userSettings.ev = roundEv(ev);
+    if (lock.exposure !== null) {
+      const shifted = shiftShutter(lock.exposure, lock.userSettings.ev);
+      if (shifted.ev !== lock.userSettings.ev) {
+        lock.userSettings.ev = shifted.ev;
+        this.context.publisher.publishNotice({type: 'evLimitedByShutter'});
+      }
+      this.exposure.setShutter(shifted.shutter);
+    }
+    this.setLock(lock);
+  }
+
+  private async sendLockCommands(
+    lock: ActiveLock,
+    point: PicturePoint,
+  ): Promise<void> {
+    const results = await runCommandSequence(
+      [
+        () => this.focus.setFocusMode('AF-S'),
+        () => this.focus.setFocusPoint(point),
+      ],
+      lock.abortController.signal,
+    );
+    const isLocked =
+      !results.some(isRefusal) &&
+      (!this.isHoldingExposure() || (await this.lockExposure(lock)));
+    if (!isLocked) {
+      this.releaseLock();
+    }
+  }
+
+  private async lockExposure(lock: ActiveLock): Promise<boolean> {
+    const {link} = this.context;
+    const {signal} = lock.abortController;
+    await waitForDelay(METERING_DELAY_MS, signal);
+    const metered = findLockedExposure(link.getTelemetry());
+    if (metered === null) {
+      return false;
+    }
+    const results = await runCommandSequence(
+      [
+        () => this.exposure.setExposureMode('manual'),
+        () => this.exposure.setIso(metered.iso),
+        () => this.exposure.setShutter(metered.shutter),
+      ],
+      signal,
+    );
+    const isManual = (): boolean =>
+      link.getTelemetry().exposureMode === 'manual';
+    if (
+      results.some(isRefusal) ||
+      !(await pollUntil(isManual, {signal, timeoutMs: CONFIRMATION_TIMEOUT_MS}))
+    ) {
+      return false;
+    }
+    lock.exposure = metered;
+    // Applies an EV change made while the lock was engaging.
+    const {ev} = lock.userSettings;
+    if (ev !== null && ev !== metered.ev) {
+      this.setEv(ev);
+    }
+    return true;
+  }
+
+  private setLock(lock: ActiveLock | null): void {
+    this.lock = lock;
+    this.context.publisher.setOverrides(
+      'aeAfLock',
+      lock ? {...lock.userSettings, aeAfLocked: true} : {},
+    );
+  }
+}

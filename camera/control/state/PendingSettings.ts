@@ -1,0 +1,114 @@
+import type {CameraLink, CommandResult} from '../../CameraLink';
+import type {CameraTelemetry} from '../../telemetry';
+import type {CameraFeature} from '../CameraControl';
+import type {FeatureSupport} from './FeatureSupport';
+import type {StatePublisher} from './StatePublisher';
+
+export const CONFIRMATION_TIMEOUT_MS = 2000;
+
+interface SettingChange {
+  feature: CameraFeature;
+  /** Shown in place of the telemetry while the change is pending. */
+  fields: Partial<CameraTelemetry>;
+  /** Receives either the fields that a report changed or the whole telemetry. */
+  isConfirmedBy: (telemetry: Partial<CameraTelemetry>) => boolean;
+  sendCommand: () => Promise<CommandResult>;
+}
+
+interface PendingChange extends SettingChange {
+  wasConfirmed: boolean;
+  timer: ReturnType<typeof setTimeout>;
+}
+
+/** An unanswered command is no refusal: the camera may have applied it and only the reply was lost. */
+export function isRefusal(result: CommandResult): boolean {
+  return (
+    result !== 'accepted' && result !== 'superseded' && result !== 'unanswered'
+  );
+}
+
+/**
+ * Shows a changed setting at once, and reverts it when the camera refuses it or does not report it
+ * in time. A confirmed value also stays for the whole timeout: after quick changes back and forth,
+ * reports of the earlier values can follow the confirmation.
+ */
+export class PendingSettings {
+  private readonly changes = new Map<CameraFeature, PendingChange>();
+
+  constructor(
+    private readonly link: CameraLink,
+    private readonly publisher: StatePublisher,
+    private readonly features: FeatureSupport,
+  ) {
+    link.events.on('telemetry', changedFields => {
+      this.changes.forEach(change => {
+        change.wasConfirmed ||= change.isConfirmedBy(changedFields);
+      });
+    });
+  }
+
+  /** Sends the command in the calling tick. Replaces a pending change of the same feature. */
+  async applyChange(change: SettingChange): Promise<CommandResult> {
+    const {feature} = change;
+    if (!this.features.isSupported(feature)) {
+      return 'unsupported';
+    }
+    const reply = change.sendCommand();
+    const pendingChange = this.addChange(change);
+    const result = await reply;
+    if (isRefusal(result) && this.changes.get(feature) === pendingChange) {
+      this.discardChange(feature);
+      this.features.reportResult(feature, result);
+    }
+    return result;
+  }
+
+  areAllChangesConfirmed(): boolean {
+    const telemetry = this.link.getTelemetry();
+    return [...this.changes.values()].every(change =>
+      change.isConfirmedBy(telemetry),
+    );
+  }
+
+  discardChange(feature: CameraFeature): void {
+    clearTimeout(this.changes.get(feature)?.timer);
+    this.changes.delete(feature);
+    this.publishChanges();
+  }
+
+  discardAllChanges(): void {
+    this.changes.forEach(({feature}) => this.discardChange(feature));
+  }
+
+  private addChange(change: SettingChange): PendingChange {
+    clearTimeout(this.changes.get(change.feature)?.timer);
+    const pendingChange: PendingChange = {
+      ...change,
+      wasConfirmed: false,
+      timer: setTimeout(
+        () => this.expireChange(pendingChange),
+        CONFIRMATION_TIMEOUT_MS,
+      ),
+    };
+    this.changes.set(change.feature, pendingChange);
+    this.publishChanges();
+    return pendingChange;
+  }
+
+  private expireChange({
+    feature,
+    wasConfirmed,
+    isConfirmedBy,
+  }: PendingChange): void {
+    this.discardChange(feature);
+    if (!wasConfirmed && !isConfirmedBy(this.link.getTelemetry())) {
+      this.publisher.publishNotice({type: 'changeUnconfirmed', feature});
+    }
+  }
+
+  private publishChanges(): void {
+    const fields: Partial<CameraTelemetry> = {};
+    this.changes.forEach(change => Object.assign(fields, change.fields));
+    this.publisher.setOverrides('pendingSettings', fields);
+  }
+}
