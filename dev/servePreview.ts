@@ -1,46 +1,31 @@
-import {spawn} from 'node:child_process';
-import {setTimeout as waitForTimeout} from 'node:timers/promises';
+import {once} from 'node:events';
 
-// Metro serves every project file, so it must listen on loopback only.
+import connect from 'connect';
+import {createConnectMiddleware, loadConfig} from 'metro';
+import serveStatic from 'serve-static';
+
+// The server exposes the project's files, so it listens on loopback only.
 const HOST = '127.0.0.1';
-const PORT = process.env.PORT ?? '8081';
+const PORT = Number(process.env.PORT ?? 8081);
 const ORIGIN = `http://${HOST}:${PORT}`;
-const BUNDLE_URL = `${ORIGIN}/dev/preview.bundle?platform=web&dev=false&minify=false`;
-const POLL_INTERVAL_MS = 250;
+const PAGE_PATH = '/dev/index.html';
+const BUNDLE_PATH = '/dev/preview.bundle?platform=web&dev=false&minify=false';
 
-function startMetro(): void {
-  const metro = spawn(
-    process.execPath,
-    [
-      require.resolve('@react-native-community/cli/build/bin.js'),
-      'start',
-      '--host',
-      HOST,
-      '--port',
-      PORT,
-      '--no-interactive',
-    ],
-    {stdio: 'inherit'},
-  );
-  metro.on('exit', exitCode => process.exit(exitCode ?? 0));
-  process.on('SIGINT', () => metro.kill());
-  process.on('SIGTERM', () => metro.kill());
-}
+async function servePreview(): Promise<void> {
+  const metro = await createConnectMiddleware(await loadConfig({port: PORT}));
+  const server = connect()
+    .use(serveStatic('.', {index: PAGE_PATH}))
+    .use(metro.middleware)
+    .listen(PORT, HOST);
+  await once(server, 'listening');
 
-/** Builds the bundle once, so that the printed URL opens without a wait. */
-async function waitForBundle(): Promise<void> {
-  let response: Response | null = null;
-  while (response === null) {
-    await waitForTimeout(POLL_INTERVAL_MS);
-    response = await fetch(BUNDLE_URL).catch(() => null);
-  }
+  console.log('Building the preview. The first build takes a few minutes.');
+  const response = await fetch(ORIGIN + BUNDLE_PATH);
   const body = await response.text();
   if (!response.ok) {
-    console.error(
-      `The preview bundle failed with status ${response.status}: ${body}`,
-    );
+    console.error(`The build failed with status ${response.status}: ${body}`);
   }
+  console.log(`Preview: ${ORIGIN}${PAGE_PATH}`);
 }
 
-startMetro();
-waitForBundle().then(() => console.log(`\nPreview: ${ORIGIN}/dev/index.html`));
+servePreview();
