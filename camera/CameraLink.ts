@@ -24,7 +24,7 @@ export type CommandResult =
   | 'cardMissing'
   | 'cardFull'
   | 'cardFaulty'
-  /** A newer value of the same setting replaced this one before it was sent. */
+  /** A newer value of the same setting replaced this one before it was answered. */
   | 'superseded'
   /** No reply within 2 s, or no transport is open. */
   | 'unanswered';
@@ -51,7 +51,7 @@ export interface GimbalSettings {
 export interface CameraLinkEvents {
   /** The camera shows its pairing prompt. */
   approvalRequested: () => void;
-  /** BLE closed without a call to `disconnect`. */
+  /** A paired BLE connection dropped. Before pairing, the running step rejects instead. */
   bluetoothLost: () => void;
   /** No datagram arrived for 2 s. The link has closed the datalink. */
   datalinkLost: () => void;
@@ -91,7 +91,11 @@ export interface CameraConnector {
   /** Handshake, registration, subscriptions and the live view request. Replaces an open datalink. */
   openDatalink(signal: AbortSignal): Promise<void>;
   closeDatalink(): void;
-  /** Closes everything, leaves the camera's Wi-Fi and resets the telemetry. */
+  /**
+   * Closes everything, leaves the camera's Wi-Fi, forgets its password and resets the telemetry.
+   * Commands still queued for BLE are written first, 120 ms apart. The next `openDatalink` counts
+   * as the user's first connection, which takes the camera out of playback.
+   */
   disconnect(): void;
   isBluetoothConnected(): boolean;
   /** Resolves false when a read over BLE is unanswered for 2 s. */
