@@ -7,7 +7,9 @@ import {installationSlice} from './installation';
 import {monitorSettingsSlice} from './monitorSettings';
 import {presetsSlice} from './presets';
 import {presetSettingsSlice} from './presetSettings';
+import {presetUndoSlice} from './presetUndo';
 import {settingsSlice} from './settings';
+import {storageFaultsSlice} from './storageFaults';
 import {toastSlice} from './toast';
 import {videoSlice} from './video';
 import {visibleScreenSlice} from './visibleScreen';
@@ -27,8 +29,10 @@ export const rootReducer = combineSlices(
   monitorSettingsSlice,
   presetsSlice,
   presetSettingsSlice,
+  presetUndoSlice,
   recallSlice,
   settingsSlice,
+  storageFaultsSlice,
   toastSlice,
   videoSlice,
   visibleScreenSlice,
