@@ -3,7 +3,7 @@ import {createNanoEvents} from 'nanoevents';
 import type {Unsubscribe} from '../../helpers/events';
 import type {CameraConnector, CameraLinkEvents} from '../CameraLink';
 import type {LinkError} from '../LinkError';
-import type {CameraIdentity} from '../types';
+import type {CameraIdentity, DiscoveredCamera} from '../types';
 import {BleSession} from './ble/BleSession';
 import {probeControl} from './ble/probeControl';
 import {scanCameras} from './ble/scanCameras';

@@ -1,14 +1,9 @@
-import {AbortError, waitForValue} from '../../helpers/async';
+import {waitForValue} from '../../helpers/async';
+import {throwIfAborted} from '../../helpers/throwIfAborted';
 
 interface TaskLimits {
   signals: readonly AbortSignal[];
   timeoutMs?: number;
-}
-
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new AbortError();
-  }
 }
 
 /**

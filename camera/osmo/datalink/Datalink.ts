@@ -1,12 +1,9 @@
 import {createNanoEvents} from 'nanoevents';
 
 import {ignoreAbortError, waitForDelay} from '../../../helpers/async';
+import {throwIfAborted} from '../../../helpers/throwIfAborted';
 import {LinkError} from '../../LinkError';
-import {
-  runCancellableTask,
-  throwIfAborted,
-  waitForPromise,
-} from '../cancellation';
+import {runCancellableTask, waitForPromise} from '../cancellation';
 import type {LinkEmitter} from '../LinkEmitter';
 import type {OsmoTransports} from '../OsmoTransports';
 import type {HandshakeResult} from './ReceiveState';
