@@ -1,1 +1,17 @@
-export interface ScopeWorker {}
+import type {Size} from '../helpers/geometry';
+
+export const SCOPE_KINDS = ['waveform', 'histogram', 'vectorscope'] as const;
+export type ScopeKind = (typeof SCOPE_KINDS)[number];
+
+/** Rows from the top, without padding. `pixels` spans its whole ArrayBuffer. */
+export interface Bitmap extends Size {
+  format: 'rgba' | 'gray';
+  pixels: Uint8Array;
+}
+
+export type ScopeBitmaps = Partial<Record<ScopeKind, Bitmap>>;
+
+export interface ScopeWorker {
+  /** Runs `computeScopes` on another thread. `frame` is RGBA. */
+  computeScopes(frame: Bitmap, kinds: ScopeKind[]): Promise<ScopeBitmaps>;
+}
