@@ -24,7 +24,11 @@ export const CONNECTION_ERROR_MESSAGES: Record<
     settingsPage: 'bluetooth',
   },
   bluetoothFailed: {
-    title: 'Couldn’t reach the camera',
+    title: 'Bluetooth isn’t responding',
+    hint: 'Turn Bluetooth off and on, then try again.',
+  },
+  scanTimeout: {
+    title: 'No cameras found',
     hint: 'Check that the camera is on and close by.',
   },
   cameraBusy: {
@@ -63,8 +67,8 @@ export const CONNECTION_ERROR_MESSAGES: Record<
     hint: 'Couldn’t find the camera’s Wi-Fi.',
   },
   wifiPending: {
-    title: 'Still joining the camera’s Wi-Fi',
-    hint: 'Still joining the camera’s Wi-Fi, which can take a minute.',
+    title: 'Joining the camera’s Wi-Fi',
+    hint: 'Joining the camera’s Wi-Fi, which can take a minute.',
   },
   wifiUnconfirmed: {
     title: 'Couldn’t join the camera’s Wi-Fi',
@@ -91,9 +95,13 @@ export const CONNECTION_ERROR_MESSAGES: Record<
     title: 'The camera is still connected elsewhere',
     hint: 'The camera still holds an earlier connection, for up to a minute.',
   },
+  videoPending: {
+    title: 'Starting the live view',
+    hint: 'Waiting for the first picture.',
+  },
   videoTimeout: {
     title: 'No picture',
-    hint: 'The camera isn’t sending a picture.',
+    hint: 'The camera sends no picture, so close the official app and retry.',
   },
   linkLost: {
     title: 'Connection lost',

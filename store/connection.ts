@@ -16,6 +16,9 @@ export const connectionSlice = createSlice({
     selectConnection: state => state,
     selectConnectionStatus: state => state.status,
     selectCurrentCamera: state => state.camera,
+    /** Whether a camera is being connected, connected or being reconnected. */
+    selectIsCameraActive: state =>
+      state.camera !== null && state.status !== 'failed',
     selectIsControlAvailable: state => state.isControlAvailable,
   },
 });
@@ -25,5 +28,6 @@ export const {
   selectConnection,
   selectConnectionStatus,
   selectCurrentCamera,
+  selectIsCameraActive,
   selectIsControlAvailable,
 } = connectionSlice.selectors;

@@ -18,18 +18,21 @@ export type ConnectionStep =
   | 'video';
 export type ConnectionError =
   | LinkErrorCode
+  | 'scanTimeout'
   | 'stepTimeout'
   | 'approvalTimeout'
-  /** The Wi-Fi step exceeded its time limit and the join continues. */
-  | 'wifiPending'
   | 'videoTimeout'
-  | 'linkLost';
+  | 'linkLost'
+  /** Control only, while the Wi-Fi join continues. */
+  | 'wifiPending'
+  /** Control only, while the first frame of a new stream is awaited. */
+  | 'videoPending';
 
 export const RECONNECT_DELAYS_MS = [2000, 4000, 8000] as const;
 
 export interface ConnectionState {
   status: ConnectionStatus;
-  /** Set while `status` is `failed`. */
+  /** Set while `status` is `failed`. After a failed scan, `camera` is null. */
   error: ConnectionError | null;
   /** The camera being connected, connected, or last failed. */
   camera: CameraIdentity | null;
@@ -73,4 +76,8 @@ export interface CameraConnection {
   retryVideo(): void;
   /** Cancels an attempt or ends the connection. Stops motion and leaves a recording running. */
   disconnect(): void;
+  /** The app entered the background. Sends the stops in the calling tick. */
+  suspend(): void;
+  /** The app is active again, after the background or a system dialog. */
+  resume(): void;
 }

@@ -1,0 +1,217 @@
+import {createNanoEvents} from 'nanoevents';
+
+import {waitForDelay} from '../../helpers/async';
+import type {CameraLink} from '../CameraLink';
+import type {CameraControl} from '../control/CameraControl';
+import type {CameraIdentity} from '../types';
+import {
+  type CameraConnection,
+  type CameraConnectionEvents,
+  type ConnectionError,
+  INITIAL_CONNECTION_STATE,
+} from './CameraConnection';
+import type {ConnectionEvent} from './ConnectionEvent';
+import {describeState} from './describeState';
+import {assertStepFailure} from './StepError';
+import {establishConnection} from './tasks/establishConnection';
+import {reconnectCamera, reconnectImmediately} from './tasks/reconnectCamera';
+import {scanForCameras} from './tasks/scanForCameras';
+import {restartVideo} from './tasks/startVideo';
+import type {
+  CameraTarget,
+  CameraTaskContext,
+  TaskContext,
+  VideoOutput,
+} from './tasks/TaskContext';
+import {applyEvent} from './transitions';
+
+/** Keeps the link open for the stop repeats, which last 250 ms. */
+const CLOSE_DELAY_MS = 300;
+
+/** Join failures that the user resolves in the system settings, outside the app. */
+const SETTINGS_ERRORS: readonly (ConnectionError | null)[] = [
+  'locationDenied',
+  'locationOff',
+  'wifiOff',
+];
+
+interface ConnectionDependencies {
+  link: CameraLink;
+  video: VideoOutput;
+  control: Pick<CameraControl, 'stopMotion' | 'releaseCamera'>;
+}
+
+/** Holds the state, which changes only through transitions.ts, and runs one of tasks/ at a time. */
+export class ConnectionMachine implements CameraConnection {
+  readonly events = createNanoEvents<CameraConnectionEvents>();
+  private state = INITIAL_CONNECTION_STATE;
+  private target: CameraTarget | null = null;
+  private taskController = new AbortController();
+  private closeTimer: ReturnType<typeof setTimeout> | undefined;
+  private isReconnectDueOnResume = false;
+
+  constructor(private readonly dependencies: ConnectionDependencies) {
+    dependencies.link.events.on('datalinkLost', () => {
+      if (this.target !== null) {
+        this.target.isDatalinkOpen = false;
+      }
+      if (this.state.status === 'streaming' || this.isControlOnly()) {
+        this.runCameraTask(reconnectCamera);
+      }
+    });
+    dependencies.link.events.on('bluetoothLost', () => {
+      if (this.isControlOnly() && !this.target?.isDatalinkOpen) {
+        dependencies.control.stopMotion();
+        this.runCameraTask(reconnectCamera);
+      }
+    });
+  }
+
+  startScan(): void {
+    if (this.dispatch({type: 'scanStarted'})) {
+      this.closeLink();
+      this.runTask(scanForCameras);
+    }
+  }
+
+  stopScan(): void {
+    if (this.dispatch({type: 'scanEnded'})) {
+      this.taskController.abort();
+    }
+  }
+
+  connectCamera(camera: CameraIdentity, pairingId: string): void {
+    if (this.target?.hasConnected) {
+      this.dependencies.control.releaseCamera();
+    }
+    this.closeLink();
+    this.target = {
+      camera,
+      pairingId,
+      hasConnected: false,
+      isDatalinkOpen: false,
+    };
+    this.dispatch({type: 'cameraSelected', camera});
+    this.runCameraTask(establishConnection);
+  }
+
+  retryConnection(): void {
+    if (this.state.status !== 'failed' || this.target === null) {
+      return;
+    }
+    if (this.target.hasConnected) {
+      this.runCameraTask(reconnectImmediately);
+    } else {
+      this.connectCamera(this.target.camera, this.target.pairingId);
+    }
+  }
+
+  retryVideo(): void {
+    if (this.isControlOnly()) {
+      this.runCameraTask(restartVideo);
+    }
+  }
+
+  disconnect(): void {
+    if (this.target?.hasConnected) {
+      this.taskController.abort();
+      this.target = null;
+      this.dependencies.control.releaseCamera();
+      this.closeTimer = setTimeout(() => this.closeLink(), CLOSE_DELAY_MS);
+    } else {
+      this.closeLink();
+    }
+    this.dispatch({type: 'disconnected'});
+  }
+
+  suspend(): void {
+    const {status, error} = this.state;
+    if (this.target?.hasConnected) {
+      this.dependencies.control.stopMotion();
+    }
+    this.stopScan();
+    if (status === 'streaming' || error === 'linkLost') {
+      this.isReconnectDueOnResume = true;
+      this.runTask(async ({link, video, signal}) => {
+        await waitForDelay(CLOSE_DELAY_MS, signal);
+        link.closeDatalink();
+        video.suspend();
+      });
+    }
+  }
+
+  resume(): void {
+    if (this.isReconnectDueOnResume) {
+      this.isReconnectDueOnResume = false;
+      this.runCameraTask(reconnectImmediately);
+    } else if (SETTINGS_ERRORS.includes(this.state.controlOnlyCause)) {
+      this.retryVideo();
+    }
+  }
+
+  private isControlOnly(): boolean {
+    return this.state.controlOnlyCause !== null;
+  }
+
+  private closeLink(): void {
+    this.taskController.abort();
+    clearTimeout(this.closeTimer);
+    this.target = null;
+    this.dependencies.link.disconnect();
+    this.dependencies.video.reset();
+  }
+
+  /** Returns whether the current phase accepted `event`. */
+  private dispatch(event: ConnectionEvent): boolean {
+    const previousState = this.state;
+    const state = applyEvent(previousState, event);
+    if (state === previousState) {
+      return false;
+    }
+    this.state = state;
+    if (this.target !== null && state.isControlAvailable) {
+      this.target.hasConnected = true;
+    }
+    if (describeState(state) !== describeState(previousState)) {
+      this.events.emit('log', describeState(state));
+    }
+    this.events.emit('state', state);
+    return true;
+  }
+
+  /** Aborts the running task first. A task that rejects fails the connection. */
+  private runTask(task: (context: TaskContext) => Promise<void>): void {
+    const {link, video} = this.dependencies;
+    this.taskController.abort();
+    this.taskController = new AbortController();
+    const {signal} = this.taskController;
+    task({
+      link,
+      video,
+      signal,
+      events: this.events,
+      getState: () => this.state,
+      dispatch: event => {
+        if (!signal.aborted) {
+          this.dispatch(event);
+        }
+      },
+    }).catch((error: unknown) => {
+      if (!signal.aborted) {
+        assertStepFailure(error);
+        this.events.emit('log', error.message);
+        link.disconnect();
+        this.dispatch({type: 'errorOccurred', error: error.code});
+      }
+    });
+  }
+
+  private runCameraTask(
+    task: (context: CameraTaskContext) => Promise<void>,
+  ): void {
+    const {target} = this;
+    if (target !== null) {
+      this.runTask(context => task({...context, target}));
+    }
+  }
+}
