@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from './AppText';
-import {Button} from './Button';
+import {Button, type ButtonVariant} from './Button';
 import {Dialog} from './Dialog';
 import {messages} from './messages';
 
@@ -10,15 +10,19 @@ interface ConfirmDialogProps {
   title: string;
   description: string;
   confirmLabel: string;
+  confirmVariant?: ButtonVariant;
+  cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Asks before a destructive action. */
+/** Asks before an action, by default a destructive one. */
 export const ConfirmDialog: FC<ConfirmDialogProps> = ({
   title,
   description,
   confirmLabel,
+  confirmVariant = 'danger',
+  cancelLabel = messages.cancel,
   onConfirm,
   onCancel,
 }) => (
@@ -30,13 +34,13 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
     <View style={styles.actions}>
       <Button
         isCompact
-        label={messages.cancel}
+        label={cancelLabel}
         onPress={onCancel}
         style={styles.action}
       />
       <Button
         isCompact
-        variant="danger"
+        variant={confirmVariant}
         label={confirmLabel}
         onPress={onConfirm}
         style={styles.action}

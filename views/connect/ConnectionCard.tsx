@@ -1,0 +1,85 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {
+  ConnectionError,
+  ConnectionStep,
+} from '../../camera/connection/CameraConnection';
+import type {CameraIdentity} from '../../camera/types';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {colors} from '../../helpers/theme';
+import {useServices} from '../../services/ServicesContext';
+import {CameraSummary, CARD_PADDING} from './CameraSummary';
+import {describeError} from './describeError';
+import {messages} from './messages';
+import {SignalBars} from './SignalBars';
+import {StepProgress} from './StepProgress';
+
+interface ConnectionCardProps {
+  camera: CameraIdentity;
+  /** Unknown for a saved camera that was tapped without a scan. */
+  rssiDbm: number | undefined;
+  step: ConnectionStep | null;
+  error: ConnectionError | null;
+}
+
+/** The camera being connected: its progress with Cancel, or its error with Retry. */
+export const ConnectionCard: FC<ConnectionCardProps> = ({
+  camera,
+  rssiDbm,
+  step,
+  error,
+}) => {
+  const {connection} = useServices();
+  const hasFailed = error !== null;
+  // No step is in progress after a link loss, or between the first frame and the change of screen.
+  const shownStep = step ?? (hasFailed ? 'bluetooth' : 'video');
+  const {title, hint} = hasFailed
+    ? describeError(error)
+    : messages.steps[shownStep];
+  return (
+    <Card style={[styles.card, hasFailed && styles.failedCard]}>
+      <CameraSummary
+        camera={camera}
+        accessory={rssiDbm !== undefined && <SignalBars rssiDbm={rssiDbm} />}
+      />
+      <View style={styles.body}>
+        <StepProgress step={shownStep} hasFailed={hasFailed} />
+        <View aria-live="polite" style={styles.text}>
+          <AppText
+            role={hasFailed ? 'alert' : undefined}
+            variant="strong"
+            color={hasFailed ? 'error' : 'text'}>
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {hint}
+          </AppText>
+        </View>
+        {hasFailed ? (
+          <Button
+            isCompact
+            variant="primary"
+            label={messages.retry}
+            onPress={() => connection.retryConnection()}
+          />
+        ) : (
+          <Button
+            isCompact
+            label={messages.cancel}
+            onPress={() => connection.disconnect()}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {borderWidth: 1, borderColor: colors.accentBorder},
+  failedCard: {borderColor: colors.errorBorder},
+  body: {gap: 12, padding: CARD_PADDING, paddingTop: 4},
+  text: {gap: 2},
+});
