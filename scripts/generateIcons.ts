@@ -3,8 +3,12 @@ import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {dirname} from 'node:path';
 
 import {Resvg} from '@resvg/resvg-js';
+import {PNG} from 'pngjs';
 
 const APP_ICON = readFileSync('assets/app-icon.svg', 'utf8');
+const IOS_CATALOG = 'ios/Panbar/Images.xcassets';
+const ANDROID_RESOURCES = 'android/app/src/main/res';
+const ANDROID_SCALES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 const TAB_GLYPHS = {
   monitor: 'video-camera',
   presets: 'appstore',
@@ -44,7 +48,35 @@ function roundCorners(svg: string): string {
   </svg>`;
 }
 
+/** Centres the icon's mark, without its background, in the 66 dp safe zone of a 108 dp layer. */
+function createAdaptiveForeground(svg: string): string {
+  const mark = svg
+    .replace(/<rect[^>]*>/, '')
+    .replace('<svg', '<svg x="26" y="26" width="56" height="56"');
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 108 108">${mark}</svg>`;
+}
+
+/** The App Store rejects an icon that has an alpha channel. */
+function writeOpaquePng(path: string, svg: string, sizePixels: number): void {
+  writePng(path, svg, sizePixels);
+  const image = PNG.sync.read(readFileSync(path));
+  writeFileSync(path, PNG.sync.write(image, {colorType: 2}));
+}
+
 for (const [tab, glyph] of Object.entries(TAB_GLYPHS)) {
   writeScaledPngs(`assets/tab-icons/${tab}`, readWhiteGlyph(glyph), 24);
 }
 writeScaledPngs('assets/app-icon', roundCorners(APP_ICON), 64);
+writeScaledPngs(
+  `${IOS_CATALOG}/LaunchIcon.imageset/LaunchIcon`,
+  roundCorners(APP_ICON),
+  96,
+);
+writeOpaquePng(`${IOS_CATALOG}/AppIcon.appiconset/AppIcon.png`, APP_ICON, 1024);
+for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
+  writePng(
+    `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher_foreground.png`,
+    createAdaptiveForeground(APP_ICON),
+    108 * scale,
+  );
+}

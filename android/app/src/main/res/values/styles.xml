@@ -1,9 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-    </style>
-
+  <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+    <item name="colorAccent">@color/accent</item>
+    <item name="android:editTextBackground">@android:color/transparent</item>
+    <!-- The launch screen uses this color too. -->
+    <item name="android:windowBackground">@color/background</item>
+    <item name="android:windowLayoutInDisplayCutoutMode">shortEdges</item>
+  </style>
 </resources>
