@@ -1,0 +1,52 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {useIsLandscape} from '../../components/useIsLandscape';
+import {colors, radii} from '../../helpers/theme';
+import type {PresetSlot} from '../../store/presets';
+import {cardStyles} from './cardStyles';
+import {messages} from './messages';
+
+export const EmptyPresetCard: FC<{slot: PresetSlot}> = ({slot}) => {
+  const isLandscape = useIsLandscape();
+  return (
+    <View
+      role="group"
+      aria-label={messages.card(slot)}
+      style={[
+        cardStyles.card,
+        isLandscape ? cardStyles.landscapeCard : cardStyles.portraitRow,
+      ]}>
+      <View
+        style={[
+          styles.outline,
+          isLandscape ? styles.landscapeOutline : cardStyles.portraitThumbnail,
+        ]}>
+        <AppText variant="heading" color="textSecondary">
+          {slot}
+        </AppText>
+      </View>
+      <View style={[styles.texts, !isLandscape && styles.portraitTexts]}>
+        <AppText variant="strong">{messages.empty}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {messages.emptyHint(slot)}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  outline: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.scope,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textDisabled,
+  },
+  landscapeOutline: {flexGrow: 1, minHeight: 96},
+  texts: {gap: 2, padding: 2},
+  portraitTexts: {flex: 1},
+});

@@ -1,0 +1,84 @@
+import {type FC, useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Dialog} from '../../components/Dialog';
+import {messages as commonMessages} from '../../components/messages';
+import {useIsLandscape} from '../../components/useIsLandscape';
+import {useAppDispatch} from '../../store/hooks';
+import {presetMessages} from '../../store/presetMessages';
+import type {Preset} from '../../store/presets';
+import {renamePreset} from '../../store/presetThunks';
+import {LabelField} from './LabelField';
+import {messages} from './messages';
+
+const LANDSCAPE_WIDTH = 520;
+
+interface RenameDialogProps {
+  preset: Preset;
+  onClose: () => void;
+}
+
+/** In landscape it is a single row, because the keyboard leaves about 130 pt of a small screen. */
+export const RenameDialog: FC<RenameDialogProps> = ({
+  preset: {slot, label},
+  onClose,
+}) => {
+  const [text, setText] = useState(label);
+  const isLandscape = useIsLandscape();
+  const dispatch = useAppDispatch();
+
+  const saveLabel = (): void => {
+    dispatch(renamePreset(slot, text));
+    onClose();
+  };
+  // A stray tap outside must not discard an edit.
+  const handleDismiss = (): void =>
+    text === label ? onClose() : Keyboard.dismiss();
+
+  return (
+    <Dialog
+      label={messages.renameTitle(slot)}
+      maxWidth={isLandscape ? LANDSCAPE_WIDTH : undefined}
+      onDismiss={handleDismiss}>
+      {!isLandscape && (
+        <AppText role="heading" variant="heading">
+          {messages.renameTitle(slot)}
+        </AppText>
+      )}
+      <View style={isLandscape ? styles.landscapeForm : styles.portraitForm}>
+        <LabelField
+          text={text}
+          placeholder={presetMessages.defaultLabel(slot)}
+          onChange={setText}
+          onSubmit={saveLabel}
+          style={isLandscape && styles.landscapeField}
+        />
+        <View style={styles.actions}>
+          <Button
+            isCompact
+            label={commonMessages.cancel}
+            onPress={onClose}
+            style={styles.action}
+          />
+          <Button
+            isCompact
+            variant="primary"
+            label={messages.save}
+            onPress={saveLabel}
+            style={styles.action}
+          />
+        </View>
+      </View>
+    </Dialog>
+  );
+};
+
+const styles = StyleSheet.create({
+  portraitForm: {gap: 16},
+  landscapeForm: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
+  landscapeField: {flex: 1},
+  actions: {flexDirection: 'row', gap: 8},
+  action: {flexGrow: 1, minWidth: 88},
+});
