@@ -12,7 +12,7 @@ import {projectDirection, unprojectPoint} from './optics';
 import type {Subject} from './Subject';
 
 /** Boxes are still pushed for this long after tracking is cleared. */
-const LATE_PUSH_MS = 150;
+const LATE_PUSH_MS = 70;
 /** The Pocket 3 pushes a box even with tracking off. */
 const POCKET_3_IDLE_BOX = {
   centerX: 0.52,
