@@ -1,0 +1,4 @@
+import {startApp} from './navigation/startApp';
+import {createPhoneServices} from './platform/createPhoneServices';
+
+startApp(createPhoneServices());
