@@ -103,6 +103,10 @@ export const CONNECTION_ERROR_MESSAGES: Record<
     title: 'No picture',
     hint: 'The camera sends no picture, so close the official app and retry.',
   },
+  playbackOpen: {
+    title: 'The camera is in playback',
+    hint: 'Close playback on the camera to see the picture.',
+  },
   linkLost: {
     title: 'Connection lost',
     hint: 'Panbar reconnects as soon as the camera is on and in range.',

@@ -23,6 +23,8 @@ export type ConnectionError =
   | 'approvalTimeout'
   | 'videoTimeout'
   | 'linkLost'
+  /** Control only: a reconnect found the camera in playback, which sends no live view. */
+  | 'playbackOpen'
   /** Control only, while the Wi-Fi join continues. */
   | 'wifiPending'
   /** Control only, while the first frame of a new stream is awaited. */
@@ -70,7 +72,7 @@ export interface CameraConnection {
   stopScan(): void;
   /** Abandons any earlier attempt. */
   connectCamera(camera: CameraIdentity, pairingId: string): void;
-  /** Connects to the failed camera again. */
+  /** Repeats what failed: the scan, the connection or the reconnect. */
   retryConnection(): void;
   /** In control-only mode, tries Wi-Fi and video again. */
   retryVideo(): void;

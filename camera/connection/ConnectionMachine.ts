@@ -1,6 +1,5 @@
 import {createNanoEvents} from 'nanoevents';
 
-import {waitForDelay} from '../../helpers/async';
 import type {CameraLink} from '../CameraLink';
 import type {CameraControl} from '../control/CameraControl';
 import type {CameraIdentity} from '../types';
@@ -17,6 +16,7 @@ import {establishConnection} from './tasks/establishConnection';
 import {reconnectCamera, reconnectImmediately} from './tasks/reconnectCamera';
 import {scanForCameras} from './tasks/scanForCameras';
 import {restartVideo} from './tasks/startVideo';
+import {CLOSE_DELAY_MS, suspendStream} from './tasks/suspendStream';
 import type {
   CameraTarget,
   CameraTaskContext,
@@ -24,9 +24,6 @@ import type {
   VideoOutput,
 } from './tasks/TaskContext';
 import {applyEvent} from './transitions';
-
-/** Keeps the link open for the stop repeats, which last 250 ms. */
-const CLOSE_DELAY_MS = 300;
 
 /** Join failures that the user resolves in the system settings, outside the app. */
 const SETTINGS_ERRORS: readonly (ConnectionError | null)[] = [
@@ -48,7 +45,6 @@ export class ConnectionMachine implements CameraConnection {
   private target: CameraTarget | null = null;
   private taskController = new AbortController();
   private closeTimer: ReturnType<typeof setTimeout> | undefined;
-  private isReconnectDueOnResume = false;
 
   constructor(private readonly dependencies: ConnectionDependencies) {
     dependencies.link.events.on('datalinkLost', () => {
@@ -81,25 +77,25 @@ export class ConnectionMachine implements CameraConnection {
   }
 
   connectCamera(camera: CameraIdentity, pairingId: string): void {
-    if (this.target?.hasConnected) {
-      this.dependencies.control.releaseCamera();
-    }
     this.closeLink();
     this.target = {
       camera,
       pairingId,
       hasConnected: false,
       isDatalinkOpen: false,
+      isSuspended: false,
     };
     this.dispatch({type: 'cameraSelected', camera});
     this.runCameraTask(establishConnection);
   }
 
   retryConnection(): void {
-    if (this.state.status !== 'failed' || this.target === null) {
+    if (this.state.status !== 'failed') {
       return;
     }
-    if (this.target.hasConnected) {
+    if (this.target === null) {
+      this.startScan();
+    } else if (this.target.hasConnected) {
       this.runCameraTask(reconnectImmediately);
     } else {
       this.connectCamera(this.target.camera, this.target.pairingId);
@@ -113,10 +109,8 @@ export class ConnectionMachine implements CameraConnection {
   }
 
   disconnect(): void {
-    if (this.target?.hasConnected) {
-      this.taskController.abort();
-      this.target = null;
-      this.dependencies.control.releaseCamera();
+    if (this.state.isControlAvailable) {
+      this.releaseTarget();
       this.closeTimer = setTimeout(() => this.closeLink(), CLOSE_DELAY_MS);
     } else {
       this.closeLink();
@@ -125,24 +119,20 @@ export class ConnectionMachine implements CameraConnection {
   }
 
   suspend(): void {
-    const {status, error} = this.state;
-    if (this.target?.hasConnected) {
-      this.dependencies.control.stopMotion();
-    }
     this.stopScan();
-    if (status === 'streaming' || error === 'linkLost') {
-      this.isReconnectDueOnResume = true;
-      this.runTask(async ({link, video, signal}) => {
-        await waitForDelay(CLOSE_DELAY_MS, signal);
-        link.closeDatalink();
-        video.suspend();
-      });
+    if (!this.target?.hasConnected) {
+      return;
+    }
+    this.dependencies.control.stopMotion();
+    if (this.state.status === 'streaming' || this.state.error === 'linkLost') {
+      this.target.isSuspended = true;
+      this.runTask(suspendStream);
     }
   }
 
   resume(): void {
-    if (this.isReconnectDueOnResume) {
-      this.isReconnectDueOnResume = false;
+    if (this.target?.isSuspended) {
+      this.target.isSuspended = false;
       this.runCameraTask(reconnectImmediately);
     } else if (SETTINGS_ERRORS.includes(this.state.controlOnlyCause)) {
       this.retryVideo();
@@ -153,10 +143,17 @@ export class ConnectionMachine implements CameraConnection {
     return this.state.controlOnlyCause !== null;
   }
 
-  private closeLink(): void {
+  private releaseTarget(): void {
     this.taskController.abort();
-    clearTimeout(this.closeTimer);
+    if (this.target?.hasConnected) {
+      this.dependencies.control.releaseCamera();
+    }
     this.target = null;
+  }
+
+  private closeLink(): void {
+    this.releaseTarget();
+    clearTimeout(this.closeTimer);
     this.dependencies.link.disconnect();
     this.dependencies.video.reset();
   }

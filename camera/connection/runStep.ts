@@ -1,5 +1,6 @@
-import {waitForValue, type WaitOptions} from '../../helpers/async';
+import type {WaitOptions} from '../../helpers/async';
 import {throwIfAborted} from '../../helpers/throwIfAborted';
+import {waitUntilSettled} from '../../helpers/waitUntilSettled';
 import {StepError} from './StepError';
 
 export const STEP_TIMEOUT_MS = 15000;
@@ -7,18 +8,6 @@ export const STEP_TIMEOUT_MS = 15000;
 interface StepOptions extends WaitOptions {
   /** Replaces the timeout error. The operation continues unless this callback throws. */
   onTimeout?: () => void;
-}
-
-/** Resolves with null when `promise` is still pending after `options.timeoutMs`. */
-function waitUntilSettled(
-  promise: Promise<unknown>,
-  options: WaitOptions,
-): Promise<true | null> {
-  return waitForValue(reportValue => {
-    const reportSettled = (): void => reportValue(true);
-    promise.then(reportSettled, reportSettled);
-    return () => {};
-  }, options);
 }
 
 /**

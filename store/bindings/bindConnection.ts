@@ -1,7 +1,6 @@
-import {getPhase} from '../../camera/connection/transitions';
 import type {Services} from '../../services/Services';
 import {saveCameraProfile} from '../cameraProfiles';
-import {selectConnection, setConnectionState} from '../connection';
+import {setConnectionState} from '../connection';
 import {appendLogEntry, type LogSource} from '../connectionLog';
 import {leaveConnectScreen} from '../connectionThunks';
 import {
@@ -10,13 +9,15 @@ import {
   updateNearbyCamera,
 } from '../discovery';
 import type {AppStore} from '../types';
+import {selectVisibleScreen} from '../visibleScreen';
 
 function bindState(store: AppStore, {connection}: Services): void {
   connection.events.on('state', state => {
-    const previousPhase = getPhase(selectConnection(store.getState()));
     store.dispatch(setConnectionState(state));
-    // A reconnect never passes through `wifi`, so it never changes the screen.
-    if (previousPhase === 'wifi' && state.isControlAvailable) {
+    if (
+      state.isControlAvailable &&
+      selectVisibleScreen(store.getState()) === 'Connect'
+    ) {
       store.dispatch(leaveConnectScreen());
     }
   });

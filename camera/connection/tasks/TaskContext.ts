@@ -23,6 +23,8 @@ export interface CameraTarget {
   /** Whether streaming or control-only mode was ever reached. */
   hasConnected: boolean;
   isDatalinkOpen: boolean;
+  /** The background ended the stream, or the wait for an advertisement. */
+  isSuspended: boolean;
 }
 
 /** A task is the asynchronous work between transitions. Only one runs at a time. */

@@ -61,7 +61,10 @@ export async function reconnectCamera(
   if (error === null) {
     return;
   }
-  link.disconnect();
+  // A camera does not advertise while it is connected.
+  if (link.isBluetoothConnected()) {
+    link.disconnect();
+  }
   dispatch({type: 'errorOccurred', error});
   if (error === 'linkLost') {
     await waitForAdvertisement(context);

@@ -23,14 +23,11 @@ async function reopenDatalink(context: CameraTaskContext): Promise<boolean> {
   }
 }
 
-/** One reconnect attempt. A handshake alone comes first: it is fast and shows no system prompt. */
-export async function restoreLink(context: CameraTaskContext): Promise<void> {
-  const {link, target, signal} = context;
-  if (await reopenDatalink(context)) {
-    await startStream(context);
-    return;
-  }
-  // BLE is replaced even when it appears open, because a failed attempt can leave it unpaired.
+async function reopenBluetooth({
+  link,
+  target,
+  signal,
+}: CameraTaskContext): Promise<void> {
   await runStep(
     stepSignal => link.connectBluetooth(target.camera, stepSignal),
     {signal},
@@ -38,6 +35,19 @@ export async function restoreLink(context: CameraTaskContext): Promise<void> {
   await runStep(stepSignal => link.pairCamera(target.pairingId, stepSignal), {
     signal,
   });
+}
+
+/** One reconnect attempt. A handshake alone comes first: it is fast and shows no system prompt. */
+export async function restoreLink(context: CameraTaskContext): Promise<void> {
+  const {link, getState} = context;
+  if (await reopenDatalink(context)) {
+    await startStream(context);
+    return;
+  }
+  // A failed attempt can leave BLE open but unpaired.
+  if (!link.isBluetoothConnected() || getState().reconnectAttempt > 1) {
+    await reopenBluetooth(context);
+  }
   await readCredentials(context);
   await startVideo(context);
 }

@@ -1,9 +1,9 @@
-import {waitForDelay, waitForValue} from '../../../helpers/async';
+import {waitForDelay} from '../../../helpers/async';
 import type {ConnectionError} from '../CameraConnection';
 import {runStep} from '../runStep';
-import {StepError} from '../StepError';
 import {enterControlOnly, fallBackToControlOnly} from './controlOnly';
 import type {CameraTaskContext} from './TaskContext';
+import {waitForFirstFrame} from './waitForFirstFrame';
 
 const HANDSHAKE_RETRY_DELAY_MS = 2000;
 
@@ -17,27 +17,14 @@ export async function openDatalink(
   dispatch({type: 'controlChecked', isControlAvailable: true});
 }
 
-async function receiveFirstFrame(
+async function openStream(
   context: CameraTaskContext,
   signal: AbortSignal,
 ): Promise<void> {
-  const {link, video, target} = context;
-  if (!target.isDatalinkOpen) {
+  if (!context.target.isDatalinkOpen) {
     await openDatalink(context, signal);
   }
-  const hasFrame = await waitForValue<boolean>(
-    reportValue => {
-      const subscriptions = [
-        video.events.on('frame', () => reportValue(true)),
-        link.events.on('datalinkLost', () => reportValue(false)),
-      ];
-      return () => subscriptions.forEach(unsubscribe => unsubscribe());
-    },
-    {signal},
-  );
-  if (!hasFrame) {
-    throw new StepError('noDatagrams', 'Datalink lost before the first frame');
-  }
+  await waitForFirstFrame(context, signal);
 }
 
 function getTimeoutCause({
@@ -65,7 +52,7 @@ export async function startStream(context: CameraTaskContext): Promise<void> {
   );
   for (;;) {
     try {
-      await runStep(stepSignal => receiveFirstFrame(context, stepSignal), {
+      await runStep(stepSignal => openStream(context, stepSignal), {
         signal,
         onTimeout: () => enterControlOnly(context, getTimeoutCause(context)),
       });
