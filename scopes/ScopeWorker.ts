@@ -9,9 +9,13 @@ export interface Bitmap extends Size {
   pixels: Uint8Array;
 }
 
-export type ScopeBitmaps = Partial<Record<ScopeKind, Bitmap>>;
+/** Null for a scope that was not requested. */
+export type ScopeBitmaps = Record<ScopeKind, Bitmap | null>;
 
 export interface ScopeWorker {
   /** Runs `computeScopes` on another thread. `frame` is RGBA. */
-  computeScopes(frame: Bitmap, kinds: ScopeKind[]): Promise<ScopeBitmaps>;
+  computeScopes(
+    frame: Bitmap,
+    kinds: readonly ScopeKind[],
+  ): Promise<ScopeBitmaps>;
 }

@@ -73,21 +73,20 @@ export class ScopePipeline {
     this.areOutputsStale = false;
     const bitmaps = await this.computeBitmaps();
     this.outputs.forEach((output, kind) =>
-      publishBitmap(output, bitmaps[kind] ?? null),
+      publishBitmap(output, bitmaps && bitmaps[kind]),
     );
     this.isJobRunning = false;
   }
 
-  /** A failure yields no bitmaps, which clears the scopes: an old trace must not look current. */
-  private async computeBitmaps(): Promise<ScopeBitmaps> {
+  /** A failure yields null, which clears the scopes: an old trace must not look current. */
+  private async computeBitmaps(): Promise<ScopeBitmaps | null> {
     try {
       const frame = await this.sampler.sampleFrame();
-      return frame === null
-        ? {}
-        : await this.worker.computeScopes(frame, [...this.outputs.keys()]);
+      const kinds = [...this.outputs.keys()];
+      return frame && (await this.worker.computeScopes(frame, kinds));
     } catch (error) {
       console.warn(`Scope job failed: ${error}`);
-      return {};
+      return null;
     }
   }
 }
