@@ -5,6 +5,7 @@ import type {RecordName, RecordValue} from './records';
 
 const WRITE_RETRY_DELAY_MS = 5000;
 
+/** Never called synchronously, because redux-persist uses its storage from inside a reducer. */
 export type FaultListener = (
   name: RecordName,
   fault: StorageFault | null,
@@ -42,9 +43,11 @@ export class StoredRecord {
   }
 
   /** Also removes a record that `writeValue` protects. */
-  removeValue(): Promise<void> {
-    this.setFault(null);
-    return this.enqueueWrite(null);
+  async removeValue(): Promise<void> {
+    await this.enqueueWrite(null);
+    if (this.storedText === null) {
+      this.setFault(null);
+    }
   }
 
   private async readRecord(): Promise<DecodedRecord> {

@@ -5,14 +5,17 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {rootReducer, type RootState} from '../rootReducer';
 import {PERSISTED_SLICES} from './records';
 
-export const resetPersistedSlices = createAction('persistence/reset');
+/** The connection log is not stored, but it names the user's cameras. */
+const USER_DATA_SLICES = [...PERSISTED_SLICES, 'connectionLog'] as const;
+
+export const resetUserData = createAction('persistence/resetUserData');
 
 const resettableReducer: Reducer<RootState> = (state, action) => {
-  if (!resetPersistedSlices.match(action)) {
+  if (!resetUserData.match(action)) {
     return rootReducer(state, action);
   }
   const remainingState: Partial<RootState> = {...state};
-  PERSISTED_SLICES.forEach(name => delete remainingState[name]);
+  USER_DATA_SLICES.forEach(name => delete remainingState[name]);
   return rootReducer(remainingState, action);
 };
 

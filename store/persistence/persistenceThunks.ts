@@ -1,7 +1,7 @@
 import {FLUSH, PURGE} from 'redux-persist';
 
 import type {AppThunk} from '../types';
-import {resetPersistedSlices} from './persistedReducer';
+import {resetUserData} from './persistedReducer';
 
 /** Resolves once every change is in storage, or its fault is in the store. */
 export const flushStoredState = (): AppThunk<Promise<void>> => dispatch =>
@@ -9,6 +9,6 @@ export const flushStoredState = (): AppThunk<Promise<void>> => dispatch =>
 
 /** Resets the persisted slices, which a purge alone would write back, and removes every record. */
 export const purgeStoredState = (): AppThunk<Promise<void>> => dispatch => {
-  dispatch(resetPersistedSlices());
+  dispatch(resetUserData());
   return new Promise(resolve => dispatch({type: PURGE, result: resolve}));
 };

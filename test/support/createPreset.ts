@@ -1,0 +1,15 @@
+import type {Preset} from '../../store/presets';
+import {createShot} from '../control/connectControl';
+import {MODEL_PROFILES} from '../simulator/profiles';
+
+/** Preset A of the default simulated camera, except for `fields`. */
+export function createPreset(fields: Partial<Preset> = {}): Preset {
+  return {
+    slot: 'A',
+    label: 'Wide',
+    savedAt: '2027-01-09T14:02:00.000Z',
+    cameraId: MODEL_PROFILES['Pocket 4 Pro'].defaultId,
+    thumbnail: null,
+    ...createShot(fields),
+  };
+}
