@@ -1,4 +1,4 @@
-import type {PicturePoint} from '../../../camera/types';
+import type {PictureBox, PicturePoint} from '../../../camera/types';
 import {
   fitRect,
   type Point,
@@ -6,6 +6,12 @@ import {
   type Size,
 } from '../../../helpers/geometry';
 import {clampValue} from '../../../helpers/math';
+import {
+  createRectBetween,
+  getBottom,
+  getCenter,
+  getRight,
+} from '../layout/rects';
 
 export const FOCUS_CHECK_MAGNIFICATION = 2.5;
 
@@ -92,6 +98,31 @@ export function mapToPicturePoint(
     x: mirrorFraction((x - pictureRect.x) / pictureRect.width, isMirrored),
     y: (y - pictureRect.y) / pictureRect.height,
   };
+}
+
+export function mapToViewRect(
+  transform: PictureTransform,
+  {centerX, centerY, width, height}: PictureBox,
+): Rect {
+  const mapCorner = (sign: number): Point =>
+    mapToViewPoint(transform, {
+      x: centerX + (sign * width) / 2,
+      y: centerY + (sign * height) / 2,
+    });
+  return createRectBetween(mapCorner(-1), mapCorner(1));
+}
+
+/** The part of `rect` that lies on the black bars is cut off. */
+export function mapToPictureBox(
+  transform: PictureTransform,
+  rect: Rect,
+): PictureBox {
+  const box = createRectBetween(
+    mapToPicturePoint(transform, rect),
+    mapToPicturePoint(transform, {x: getRight(rect), y: getBottom(rect)}),
+  );
+  const {x: centerX, y: centerY} = getCenter(box);
+  return {centerX, centerY, width: box.width, height: box.height};
 }
 
 export function isOnPicture(

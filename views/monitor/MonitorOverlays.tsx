@@ -1,0 +1,53 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ToastBar} from '../../components/ToastBar';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsCleanView} from '../../store/monitor';
+import {FalseColorLegend} from '../tools/FalseColorLegend';
+import {ScopePanels} from '../tools/ScopePanels';
+import {getRectStyle} from './layout/getRectStyle';
+import type {OverlayLayout} from './layout/types';
+import {selectHasLegend, selectHasScopes} from './layout/useMonitorLayout';
+import {BannerRow} from './notices/BannerRow';
+import {PictureBadges} from './notices/PictureBadges';
+import type {Banners} from './notices/useBanners';
+import {overlayStyles} from './overlayStyles';
+import {StatusPanel} from './status/StatusPanel';
+
+interface MonitorOverlaysProps {
+  layout: OverlayLayout;
+  banners: Banners;
+}
+
+/** Everything that comes and goes around the controls, each in its own rectangle. */
+export const MonitorOverlays: FC<MonitorOverlaysProps> = ({
+  layout,
+  banners,
+}) => {
+  const hasScopes = useAppSelector(selectHasScopes);
+  const hasLegend = useAppSelector(selectHasLegend);
+  const isCleanView = useAppSelector(selectIsCleanView);
+
+  return (
+    <>
+      <BannerRow rect={layout.banner} {...banners} />
+      <StatusPanel rect={layout.status} />
+      <PictureBadges rect={layout.badges} />
+      {hasScopes && <ScopePanels rects={layout.scopes} />}
+      {hasLegend && <FalseColorLegend style={getRectStyle(layout.legend)} />}
+      {!isCleanView && (
+        <View
+          style={[
+            getRectStyle(layout.toast),
+            overlayStyles.container,
+            styles.toastRow,
+          ]}>
+          <ToastBar />
+        </View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({toastRow: {justifyContent: 'center'}});

@@ -1,0 +1,88 @@
+import {type FC, useRef} from 'react';
+import type {AccessibilityActionEvent} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
+
+import type {Point, Rect} from '../../../helpers/geometry';
+import {getDistance} from '../../../helpers/getDistance';
+import {useServices} from '../../../services/ServicesContext';
+import {selectIsControlAvailable} from '../../../store/connection';
+import {useAppSelector} from '../../../store/hooks';
+import {getRectStyle} from '../layout/getRectStyle';
+import {messages} from '../messages';
+import {overlayStyles} from '../overlayStyles';
+import type {TouchHandlers} from '../touch/FingerTracker';
+import {TouchArea} from '../touch/TouchArea';
+import {useInputPulse} from '../touch/useInputPulse';
+import {computeKnobOffset, computeStickInput} from './deflection';
+import {JoystickFace, KNOB_SIZE_FRACTION} from './JoystickFace';
+
+const ACTION_DEFLECTION = 0.4;
+const ACTIONS = [
+  {name: 'increment', label: messages.arc.panRight, pan: 1, tilt: 0},
+  {name: 'decrement', label: messages.arc.panLeft, pan: -1, tilt: 0},
+  {name: 'tiltUp', label: messages.arc.tiltUp, pan: 0, tilt: 1},
+  {name: 'tiltDown', label: messages.arc.tiltDown, pan: 0, tilt: -1},
+];
+const ACCESSIBILITY_ACTIONS = ACTIONS.map(({name, label}) => ({name, label}));
+
+export const Joystick: FC<{rect: Rect}> = ({rect}) => {
+  const {control} = useServices();
+  const disabled = !useAppSelector(selectIsControlAvailable);
+  const scheduleRelease = useInputPulse(disabled);
+  const knobOffset = useSharedValue<Point | null>(null);
+  const radius = rect.width / 2;
+  const center = {x: radius, y: radius};
+  const originRef = useRef(center);
+
+  const moveKnob = (point: Point): void => {
+    const offset = computeKnobOffset(originRef.current, point, radius);
+    control.setStickInput(computeStickInput(offset));
+    knobOffset.set(offset);
+  };
+
+  const handlers: TouchHandlers = {
+    onStart: point => {
+      // A thumb never lands on the exact centre, and taking hold of the knob must not move the camera.
+      const isOnKnob =
+        getDistance(center, point) <= radius * KNOB_SIZE_FRACTION;
+      originRef.current = isOnKnob ? point : center;
+      moveKnob(point);
+    },
+    onMove: ([point]) => moveKnob(point),
+    onEnd: () => {
+      control.releaseStick();
+      knobOffset.set(null);
+    },
+  };
+
+  const runAction = ({nativeEvent}: AccessibilityActionEvent): void => {
+    const action = ACTIONS.find(({name}) => name === nativeEvent.actionName);
+    if (action !== undefined && !disabled) {
+      control.setStickInput({
+        pan: action.pan * ACTION_DEFLECTION,
+        tilt: action.tilt * ACTION_DEFLECTION,
+      });
+      scheduleRelease(() => control.releaseStick());
+    }
+  };
+
+  return (
+    <TouchArea
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={messages.arc.joystick}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={runAction}
+      handlers={handlers}
+      disabled={disabled}
+      style={[
+        getRectStyle(rect),
+        overlayStyles.surface,
+        overlayStyles.round,
+        overlayStyles.centered,
+        disabled && overlayStyles.dimmed,
+      ]}>
+      <JoystickFace size={rect.width} knobOffset={knobOffset} />
+    </TouchArea>
+  );
+};

@@ -1,0 +1,82 @@
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {formatEv} from '../../../helpers/format';
+import type {Rect} from '../../../helpers/geometry';
+import {type ColorRole, radii} from '../../../helpers/theme';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useCameraValue,
+} from '../../../store/hooks';
+import {selectIsEvMode, togglePanel} from '../../../store/monitor';
+import {showToast} from '../../../store/toast';
+import {ControlText} from '../ControlText';
+import {getRectStyle} from '../layout/getRectStyle';
+import {messages} from '../messages';
+import {overlayStyles} from '../overlayStyles';
+import {
+  MultiTouchButton,
+  PRESS_RETENTION_DISTANCE,
+} from '../touch/MultiTouchButton';
+import type {EvControl} from './useEvControl';
+
+const TEXT_COLORS = {
+  open: {value: 'onAccent', caption: 'onAccent'},
+  closed: {value: 'text', caption: 'textSecondary'},
+  manual: {value: 'textDisabled', caption: 'textDisabled'},
+} satisfies Record<string, Record<string, ColorRole>>;
+
+interface EvButtonProps {
+  rect: Rect;
+  evControl: EvControl;
+  isManualExposure: boolean;
+  disabled: boolean;
+}
+
+export const EvButton: FC<EvButtonProps> = ({
+  rect,
+  evControl,
+  isManualExposure,
+  disabled,
+}) => {
+  const dispatch = useAppDispatch();
+  const evText = formatEv(useCameraValue('ev'));
+  const isEvMode = useAppSelector(selectIsEvMode);
+  const closedLook = isManualExposure ? 'manual' : 'closed';
+  const textColors = TEXT_COLORS[isEvMode ? 'open' : closedLook];
+
+  const pressAction = isManualExposure
+    ? showToast({tone: 'info', text: messages.ev.manualReason})
+    : togglePanel('ev');
+  // With this step distance, a touch that has changed EV is no longer a press.
+  const dragHandlers = evControl.createDragHandlers(PRESS_RETENTION_DISTANCE);
+
+  return (
+    <MultiTouchButton
+      aria-label={messages.ev.label}
+      aria-valuetext={evText}
+      aria-expanded={isEvMode}
+      disabled={disabled}
+      handlers={isManualExposure ? undefined : dragHandlers}
+      onPress={() => dispatch(pressAction)}
+      style={[
+        getRectStyle(rect),
+        overlayStyles.surface,
+        overlayStyles.centered,
+        styles.button,
+        isEvMode && overlayStyles.active,
+      ]}>
+      <ControlText variant="number" color={textColors.value}>
+        {evText}
+      </ControlText>
+      <ControlText variant="caption" color={textColors.caption}>
+        {messages.ev.label}
+      </ControlText>
+    </MultiTouchButton>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {gap: 1, borderRadius: radii.button},
+});

@@ -1,0 +1,100 @@
+import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import type {PickerOption} from '../../../components/forms/SegmentedPicker';
+import {Touchable} from '../../../components/Touchable';
+import {colors} from '../../../helpers/theme';
+import {ControlText} from '../ControlText';
+import {overlayStyles} from '../overlayStyles';
+
+const OPTION_WIDTH = 68;
+
+interface OptionRowProps<Value> {
+  label: string;
+  options: readonly PickerOption<Value>[];
+  /** Null until the camera reports it. */
+  value: Value | null;
+  disabled: boolean;
+  onChange: (value: Value) => void;
+}
+
+/**
+ * A setting's values side by side. They scroll when they do not fit, with the selected one in the
+ * middle; scrolling selects nothing, so the picture changes only on a tap.
+ */
+export const OptionRow = <Value,>({
+  label,
+  options,
+  value,
+  disabled,
+  onChange,
+}: OptionRowProps<Value>): ReactElement => {
+  const scrollRef = useRef<ScrollView>(null);
+  const [stripWidth, setStripWidth] = useState(0);
+  const selectedIndex = options.findIndex(option => option.value === value);
+
+  useEffect(() => {
+    if (selectedIndex >= 0) {
+      const x = (selectedIndex + 0.5) * OPTION_WIDTH - stripWidth / 2;
+      scrollRef.current?.scrollTo({x: Math.max(0, x), animated: false});
+    }
+  }, [selectedIndex, stripWidth]);
+
+  return (
+    <View style={styles.row}>
+      <AppText maxFontSizeMultiplier={1.2} style={styles.label}>
+        {label}
+      </AppText>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        onLayout={event => setStripWidth(event.nativeEvent.layout.width)}
+        style={styles.strip}
+        contentContainerStyle={styles.options}>
+        {options.map((option, index) => (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={`${label} ${option.label}`}
+            aria-checked={index === selectedIndex}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.option}>
+            <View
+              style={[
+                overlayStyles.centered,
+                styles.chip,
+                index === selectedIndex && styles.selectedChip,
+              ]}>
+              <ControlText
+                variant="number"
+                color={index === selectedIndex ? 'accent' : 'textSecondary'}>
+                {option.label}
+              </ControlText>
+            </View>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    padding: 4,
+    paddingLeft: 14,
+  },
+  label: {width: 68},
+  options: {flexGrow: 1},
+  strip: {flex: 1, borderRadius: 12, backgroundColor: colors.background},
+  option: {width: OPTION_WIDTH, flexGrow: 1, padding: 4},
+  chip: {flex: 1, borderRadius: 8},
+  selectedChip: {backgroundColor: colors.track},
+});

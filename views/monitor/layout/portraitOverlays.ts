@@ -1,0 +1,56 @@
+import type {Rect} from '../../../helpers/geometry';
+import {MINIMUM_TOUCH_SIZE} from '../../../helpers/theme';
+import {GAP, SMALL_GAP, TOAST_HEIGHT} from './metrics';
+import {computeOverlayLayout} from './overlayLayout';
+import {getBottom, insetRect, moveEdges} from './rects';
+import {computeDockedScopes} from './scopeLayout';
+import type {ArcLayout, LayoutInput, OverlayLayout} from './types';
+
+/** Holds the tallest banner and the toast. */
+const MINIMUM_DOCK_HEIGHT = MINIMUM_TOUCH_SIZE + SMALL_GAP + TOAST_HEIGHT;
+
+interface PortraitSpace {
+  picture: Rect;
+  /** The free area between the readouts and the rocker. */
+  dock: Rect;
+  arc: ArcLayout;
+}
+
+/** Keeps a wide picture as clear as the height of the dock allows. */
+export function computePortraitOverlays(
+  {picture, dock, arc}: PortraitSpace,
+  input: LayoutInput,
+): OverlayLayout {
+  const space = {area: insetRect(picture, GAP, SMALL_GAP), picture};
+  if (dock.height < MINIMUM_DOCK_HEIGHT) {
+    return computeOverlayLayout(space, input);
+  }
+
+  const pictureOverlays = computeOverlayLayout(space, {
+    ...input,
+    bannerHeight: 0,
+    hasScopes: false,
+  });
+  const banner = {...dock, height: input.bannerHeight};
+  // A banner pushes the scopes down beside the rocker.
+  const scopeArea =
+    input.bannerHeight > 0
+      ? moveEdges(dock, {
+          top: getBottom(banner) + GAP,
+          right: arc.evPanel.x - GAP,
+          bottom: arc.storeButtons.C.y - SMALL_GAP,
+        })
+      : dock;
+  const dockedToast = {
+    ...dock,
+    y: dock.y + MINIMUM_DOCK_HEIGHT - TOAST_HEIGHT,
+    height: TOAST_HEIGHT,
+  };
+  return {
+    ...pictureOverlays,
+    banner,
+    scopes: computeDockedScopes(scopeArea),
+    toast: input.hasScopes ? pictureOverlays.toast : dockedToast,
+    status: space.area,
+  };
+}

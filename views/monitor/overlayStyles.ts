@@ -1,0 +1,36 @@
+import {StyleSheet} from 'react-native';
+
+import {
+  colors,
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  radii,
+} from '../../helpers/theme';
+
+/** The limit of system text scaling inside a control of fixed size. */
+export const CONTROL_FONT_SCALE = 1.1;
+
+/** The styles that the controls over the picture share. */
+export const overlayStyles = StyleSheet.create({
+  surface: {
+    backgroundColor: colors.overlay,
+    borderWidth: 1,
+    borderColor: colors.overlayBorder,
+  },
+  active: {backgroundColor: colors.accent, borderColor: colors.accent},
+  round: {borderRadius: radii.round},
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    height: 32,
+    paddingHorizontal: 10,
+    borderRadius: radii.round,
+  },
+  pressed: {opacity: PRESSED_OPACITY},
+  dimmed: {opacity: DISABLED_OPACITY},
+  untouchable: {pointerEvents: 'none'},
+  /** Only the children take touches. */
+  container: {pointerEvents: 'box-none'},
+});

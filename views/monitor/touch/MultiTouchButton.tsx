@@ -1,0 +1,79 @@
+import {type FC, useRef, useState} from 'react';
+
+import type {Point} from '../../../helpers/geometry';
+import {getDistance} from '../../../helpers/getDistance';
+import {overlayStyles} from '../overlayStyles';
+import type {TouchHandlers} from './FingerTracker';
+import {TouchArea, type TouchAreaProps} from './TouchArea';
+
+/** A finger that slides this far, in points, gives up the press. */
+export const PRESS_RETENTION_DISTANCE = 20;
+const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
+
+interface MultiTouchButtonProps extends Partial<TouchAreaProps> {
+  onPress: () => void;
+  onPressedChange?: (isPressed: boolean) => void;
+}
+
+/**
+ * A button that works while another finger holds the joystick or the rocker, which a Pressable
+ * does not. `handlers` also receives the touch, for a button that can be dragged.
+ */
+export const MultiTouchButton: FC<MultiTouchButtonProps> = ({
+  onPress,
+  onPressedChange,
+  handlers,
+  disabled = false,
+  style,
+  ...viewProps
+}) => {
+  const [isPressed, setIsPressed] = useState(false);
+  const pressPointRef = useRef<Point | null>(null);
+
+  const setPressPoint = (point: Point | null): void => {
+    pressPointRef.current = point;
+    setIsPressed(point !== null);
+    onPressedChange?.(point !== null);
+  };
+
+  const pressHandlers: TouchHandlers = {
+    onStart: point => {
+      setPressPoint(point);
+      handlers?.onStart?.(point);
+    },
+    onMove: points => {
+      const pressPoint = pressPointRef.current;
+      if (
+        pressPoint !== null &&
+        getDistance(pressPoint, points[0]) >= PRESS_RETENTION_DISTANCE
+      ) {
+        setPressPoint(null);
+      }
+      handlers?.onMove?.(points);
+    },
+    onEnd: isCancelled => {
+      if (!isCancelled && pressPointRef.current !== null) {
+        onPress();
+      }
+      setPressPoint(null);
+      handlers?.onEnd?.(isCancelled);
+    },
+  };
+
+  return (
+    <TouchArea
+      accessible
+      role="button"
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={disabled ? undefined : onPress}
+      handlers={pressHandlers}
+      disabled={disabled}
+      style={[
+        style,
+        isPressed && overlayStyles.pressed,
+        disabled && overlayStyles.dimmed,
+      ]}
+      {...viewProps}
+    />
+  );
+};
