@@ -32,6 +32,7 @@ export class OsmoConnector implements CameraConnector {
   private readonly ble: BleSession;
   private readonly wifi: WifiSession;
   private readonly datalink: Datalink;
+  private cameraId = '';
   private pairingId = '';
   /** Aborts on `disconnect`. */
   private lifetime = new AbortController();
@@ -82,6 +83,10 @@ export class OsmoConnector implements CameraConnector {
     camera: CameraIdentity,
     signal: AbortSignal,
   ): Promise<void> {
+    if (camera.id !== this.cameraId) {
+      this.cameraId = camera.id;
+      this.wifi.forgetCredentials();
+    }
     this.telemetry.setModel(MODEL_PROFILES[camera.model]);
     this.liveView.selectCamera(camera.id);
     await this.runStep(signal, stepSignal =>
@@ -123,7 +128,8 @@ export class OsmoConnector implements CameraConnector {
     this.lifetime = new AbortController();
     this.closeDatalink();
     this.ble.close();
-    this.wifi.close();
+    this.wifi.leaveNetwork();
+    this.wifi.forgetCredentials();
     this.liveView.reset();
     this.telemetry.reset();
   }

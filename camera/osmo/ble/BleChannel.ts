@@ -37,7 +37,6 @@ export class BleChannel implements DumlChannel {
   readonly closeSignal = this.lifetime.signal;
   private readonly queue: BleWriteQueue;
   private nextSequence = 0;
-  private pendingWrite: Promise<void> | null = null;
   private nextKeepaliveAtMs = Infinity;
   private keepaliveTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -98,11 +97,7 @@ export class BleChannel implements DumlChannel {
     this.lifetime.abort();
     this.events.emit('close');
     return new Promise(resolve =>
-      this.queue.drain(async () => {
-        // Closing would cancel a write that the system has not taken yet.
-        if (this.pendingWrite) {
-          await this.pendingWrite;
-        }
+      this.queue.drain(() => {
         this.connection.close();
         resolve();
       }),
@@ -112,7 +107,6 @@ export class BleChannel implements DumlChannel {
   /** Ends the channel after the connection dropped, when nothing more can be written. */
   handleDisconnect(): void {
     this.queue.clear();
-    this.pendingWrite = null;
     this.close();
   }
 
@@ -122,15 +116,9 @@ export class BleChannel implements DumlChannel {
   }
 
   private writeValue(value: Uint8Array): void {
-    const write = this.connection
+    this.connection
       .writeWithoutResponse(WRITE_CHARACTERISTIC, value)
-      .catch(() => this.linkEvents.emit('log', 'BLE write failed'))
-      .then(() => {
-        if (this.pendingWrite === write) {
-          this.pendingWrite = null;
-        }
-      });
-    this.pendingWrite = write;
+      .catch(() => this.linkEvents.emit('log', 'BLE write failed'));
   }
 
   private subscribeToFrames(characteristic: BleCharacteristic): void {

@@ -14,6 +14,7 @@ export class BleWriteQueue {
   /** The rest of a frame that is longer than one write. */
   private unwrittenBytes: Uint8Array = new Uint8Array(0);
   private nextWriteAtMs = -Infinity;
+  private isCommandInFlight = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private onDrained: (() => void) | null = null;
 
@@ -42,15 +43,17 @@ export class BleWriteQueue {
   /** Writes the next value if the interval has passed. Safe to call at any time. */
   writeIfDue(): void {
     clearTimeout(this.timer);
-    if (!this.isEmpty() && performance.now() >= this.nextWriteAtMs) {
+    if (performance.now() >= this.nextWriteAtMs) {
       this.writeNextValue();
     }
-    if (this.isEmpty()) {
-      this.onDrained?.();
-      this.onDrained = null;
-    } else {
+    // A write without response needs time to leave the radio, so a drain waits one more interval.
+    const isFlushing = this.onDrained !== null && this.isCommandInFlight;
+    if (isFlushing || !this.isEmpty()) {
       const delayMs = Math.ceil(this.nextWriteAtMs - performance.now());
       this.timer = setTimeout(() => this.writeIfDue(), delayMs);
+    } else {
+      this.onDrained?.();
+      this.onDrained = null;
     }
   }
 
@@ -70,6 +73,7 @@ export class BleWriteQueue {
     this.stops = [];
     this.requests = [];
     this.unwrittenBytes = new Uint8Array(0);
+    this.isCommandInFlight = false;
     this.writeIfDue();
   }
 
@@ -81,15 +85,18 @@ export class BleWriteQueue {
   }
 
   private writeNextValue(): void {
-    const request =
-      this.unwrittenBytes.length === 0 &&
-      (this.stops.shift() ?? this.requests.shift());
-    const bytes = request
-      ? encodeRequest(request, request.sequence)
-      : this.unwrittenBytes;
-    this.unwrittenBytes = bytes.subarray(this.maximumWriteLength);
+    if (this.unwrittenBytes.length === 0) {
+      const request = this.stops.shift() ?? this.requests.shift();
+      this.isCommandInFlight = request?.coalescingKey !== undefined;
+      if (!request) {
+        return;
+      }
+      this.unwrittenBytes = encodeRequest(request, request.sequence);
+    }
+    const value = this.unwrittenBytes.slice(0, this.maximumWriteLength);
+    this.unwrittenBytes = this.unwrittenBytes.subarray(value.length);
     this.nextWriteAtMs = performance.now() + WRITE_INTERVAL_MS;
-    this.writeValue(bytes.slice(0, this.maximumWriteLength));
+    this.writeValue(value);
   }
 }
 

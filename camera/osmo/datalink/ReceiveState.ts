@@ -52,9 +52,14 @@ export class ReceiveState {
       : 'connectionHeld';
   }
 
+  /** The sequence of the last video datagram that the camera sent before the handshake ended. */
+  getInitialVideoCursor(): number {
+    return this.firstWindow?.video ?? this.baseSequence;
+  }
+
   getCursors(): StreamCursors {
     return {
-      video: this.videoCursor ?? this.firstWindow?.video ?? this.baseSequence,
+      video: this.videoCursor ?? this.getInitialVideoCursor(),
       reply: this.replyCursor ?? this.baseSequence,
       command: this.commandCursor ?? this.baseSequence,
     };

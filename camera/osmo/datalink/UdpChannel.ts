@@ -42,7 +42,7 @@ function getRandomInteger(minimum: number, maximum: number): number {
 /** One UDP socket to the camera: handshake, ACKs, commands, and the routing of what arrives. */
 export class UdpChannel implements DumlChannel {
   readonly events = createNanoEvents<UdpChannelEvents>();
-  readonly baseSequence =
+  private readonly baseSequence =
     getRandomInteger(0x1000 / SEQUENCE_STEP, 0xeff8 / SEQUENCE_STEP) *
     SEQUENCE_STEP;
   private readonly connectionId = getRandomInteger(0x1000, 0xfffd);
@@ -112,6 +112,10 @@ export class UdpChannel implements DumlChannel {
       ),
     );
     return sequence;
+  }
+
+  getFirstVideoSequence(): number {
+    return getNextSequence(this.received.getInitialVideoCursor());
   }
 
   isInOutage(): boolean {

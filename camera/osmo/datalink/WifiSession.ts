@@ -59,14 +59,12 @@ export class WifiSession {
     }
   }
 
-  /** Leaves the network and forgets its credentials. */
-  close(): void {
-    this.leaveNetwork();
+  forgetCredentials(): void {
     this.credentials = null;
     this.areCredentialsConfirmed = false;
   }
 
-  private leaveNetwork(): void {
+  leaveNetwork(): void {
     if (this.activeSsid !== null) {
       this.wifi.leaveNetwork(this.activeSsid);
       this.activeSsid = null;

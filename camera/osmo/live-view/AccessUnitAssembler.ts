@@ -4,7 +4,7 @@ const HEADER_LENGTH = 16;
 const LENGTH_OFFSET = 4;
 const MAXIMUM_ACCESS_UNIT_LENGTH = 4 * 1024 * 1024;
 
-interface AccessUnitHandlers {
+export interface AccessUnitHandlers {
   onAccessUnit: (data: Uint8Array) => void;
   /** Called once for each run of lost or malformed data. */
   onLoss: () => void;

@@ -3,16 +3,17 @@ import type {CommandSender} from '../commands/CommandSender';
 import type {RequestDispatcher} from '../commands/RequestDispatcher';
 import type {Datalink} from '../datalink/Datalink';
 import {RENEW_REGISTRATION_REQUESTS} from '../datalink/registration';
-import {getNextSequence} from '../datalink/sequence';
 import type {UdpChannel} from '../datalink/UdpChannel';
 import type {DumlRequest} from '../duml/request';
 import type {LinkEmitter} from '../LinkEmitter';
 import type {TelemetryState} from '../telemetry/TelemetryState';
-import {AccessUnitAssembler} from './AccessUnitAssembler';
 import {FormatToggle} from './FormatToggle';
-import {ENABLE_LIVE_VIEW_REQUESTS} from './liveViewRequests';
+import {
+  ENABLE_LIVE_VIEW_REQUESTS,
+  EXIT_PLAYBACK_FALLBACK_REQUESTS,
+} from './liveViewRequests';
 import {PlaybackExit} from './PlaybackExit';
-import {ReorderBuffer} from './ReorderBuffer';
+import {receiveVideo} from './receiveVideo';
 import {StallRecovery} from './StallRecovery';
 
 const CHECK_INTERVAL_MS = 100;
@@ -33,7 +34,7 @@ export class LiveView {
   /** By camera id, so that a format is restored only on the camera that it came from. */
   private readonly formatToggles = new Map<string, FormatToggle>();
   private formatToggle: FormatToggle | null = null;
-  /** Null while no video is expected: before the live view request, in playback and during the format toggle. */
+  /** Null until video has been requested on the current socket, and during the format toggle. */
   private recovery: StallRecovery | null = null;
   private stopCheckLoop: (() => void) | null = null;
   private isFirstStream = true;
@@ -42,9 +43,11 @@ export class LiveView {
   private pictureDeadlineMs = Infinity;
 
   constructor(private readonly link: LiveViewDependencies) {
-    this.playbackExit = new PlaybackExit(link.dispatcher);
+    this.playbackExit = new PlaybackExit(link.dispatcher, () =>
+      this.requestStream(EXIT_PLAYBACK_FALLBACK_REQUESTS),
+    );
     link.datalink.events.on('channel', channel => this.attachChannel(channel));
-    link.datalink.events.on('ready', () => this.startStream());
+    link.datalink.events.on('ready', () => this.startCheckLoop());
   }
 
   selectCamera(cameraId: string): void {
@@ -86,19 +89,11 @@ export class LiveView {
   }
 
   private attachChannel(channel: UdpChannel): void {
-    const assembler = new AccessUnitAssembler({
+    receiveVideo(channel, {
       onAccessUnit: data => this.handleAccessUnit(data),
       onLoss: () => this.handleLoss(),
     });
-    const buffer = new ReorderBuffer(
-      getNextSequence(channel.baseSequence),
-      assembler,
-    );
-    channel.events.on('videoFragment', (sequence, data) =>
-      buffer.pushFragment(sequence, data),
-    );
     channel.events.on('close', () => {
-      buffer.clear();
       this.stopCheckLoop?.();
       this.stopCheckLoop = null;
       this.recovery = null;
@@ -106,7 +101,7 @@ export class LiveView {
     this.link.events.emit('videoDiscontinuity');
   }
 
-  private startStream(): void {
+  private startCheckLoop(): void {
     if (this.isFirstStream) {
       this.isFirstStream = false;
       this.playbackExit.start();
@@ -142,7 +137,7 @@ export class LiveView {
     }
     this.formatToggle?.restoreFormatIfDue();
     if (this.link.telemetry.values.isPlayback) {
-      this.recovery = null;
+      this.recovery?.recordLoss();
       this.pictureDeadlineMs = Infinity;
       this.playbackExit.sendRequestIfDue();
     } else if (
@@ -151,14 +146,18 @@ export class LiveView {
     ) {
       this.recovery = null;
     } else if (!this.recovery) {
-      this.recovery = new StallRecovery(this.link.commands);
-      this.link.events.emit('log', 'Live view requested');
-      this.sendRequests(ENABLE_LIVE_VIEW_REQUESTS);
+      this.requestStream(ENABLE_LIVE_VIEW_REQUESTS);
     } else if (performance.now() >= this.pictureDeadlineMs) {
       this.link.datalink.reportLoss('no picture after a new handshake');
     } else {
       this.performDueAction(this.recovery);
     }
+  }
+
+  private requestStream(requests: readonly DumlRequest[]): void {
+    this.recovery = new StallRecovery(this.link.commands);
+    this.link.events.emit('log', 'Live view requested');
+    this.sendRequests(requests);
   }
 
   private startFormatToggleIfDue(): boolean {

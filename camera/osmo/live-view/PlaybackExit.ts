@@ -1,9 +1,6 @@
 import {STATUS_UNSUPPORTED} from '../commands/replyStatus';
 import type {RequestDispatcher} from '../commands/RequestDispatcher';
-import {
-  EXIT_PLAYBACK_FALLBACK_REQUESTS,
-  EXIT_PLAYBACK_REQUEST,
-} from './liveViewRequests';
+import {EXIT_PLAYBACK_REQUEST} from './liveViewRequests';
 
 const EXIT_TIMEOUT_MS = 5000;
 /** The fallback holds live view requests, which must be 2 s apart. */
@@ -14,7 +11,10 @@ export class PlaybackExit {
   private deadlineMs = -Infinity;
   private nextRequestAtMs = -Infinity;
 
-  constructor(private readonly dispatcher: RequestDispatcher) {}
+  constructor(
+    private readonly dispatcher: RequestDispatcher,
+    private readonly sendFallback: () => void,
+  ) {}
 
   start(): void {
     this.deadlineMs = performance.now() + EXIT_TIMEOUT_MS;
@@ -34,10 +34,7 @@ export class PlaybackExit {
     this.nextRequestAtMs = nowMs + REQUEST_INTERVAL_MS;
     const outcome = await this.dispatcher.fetchOutcome(EXIT_PLAYBACK_REQUEST);
     if (typeof outcome !== 'string' && outcome[0] === STATUS_UNSUPPORTED) {
-      // The official app sends these 1 to 2 ms apart, which is below the resolution of a timer here.
-      EXIT_PLAYBACK_FALLBACK_REQUESTS.forEach(request =>
-        this.dispatcher.sendRequest(request),
-      );
+      this.sendFallback();
     }
   }
 }

@@ -37,7 +37,10 @@ const FALLBACK_IDLE = createRequest(
   },
 );
 
-/** The official app's sequence, for a camera that does not support EXIT_PLAYBACK_REQUEST. */
+/**
+ * Ends playback and starts the video on a camera that does not support EXIT_PLAYBACK_REQUEST.
+ * The official app leaves 1 to 2 ms between them, which is below a timer's resolution here.
+ */
 export const EXIT_PLAYBACK_FALLBACK_REQUESTS = [
   FALLBACK_START,
   FALLBACK_ENABLE,
