@@ -8,7 +8,7 @@ import type {
   BleTransport,
 } from '../../camera/osmo/ble/BleTransport';
 import type {Unsubscribe} from '../../helpers/events';
-import {waitUntilSettled} from '../waitUntilSettled';
+import {waitUntilSettled} from '../../helpers/waitUntilSettled';
 import {convertBleError, throwLinkError} from './bleErrors';
 import type {BluetoothRadio} from './BluetoothRadio';
 import {createBleConnection, decodeBase64} from './createBleConnection';

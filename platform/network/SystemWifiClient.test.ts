@@ -27,7 +27,7 @@ const attemptJoin = () =>
   client.joinNetwork(CREDENTIALS, 15000).catch(error => error);
 
 describe('joinNetwork', () => {
-  it("passes the credentials and puts the library's own timeout out of reach", () => {
+  it("passes the credentials and the library's maximum timeout", () => {
     attemptJoin();
 
     expect(WifiManager.connectToProtectedWifiSSID).toHaveBeenCalledWith({
@@ -42,7 +42,7 @@ describe('joinNetwork', () => {
     ['locationPermissionMissing', 'locationDenied'],
     ['locationServicesOff', 'locationOff'],
     ['couldNotEnableWifi', 'wifiOff'],
-    ['didNotFindNetwork', 'wifiNotFound'],
+    ['didNotFindNetwork', 'wifiFailed'],
     ['timeoutOccurred', 'wifiNotFound'],
     ['android10ImmediatelyDroppedConnection', 'wifiUnconfirmed'],
     ['couldNotGetWifiManager', 'wifiFailed'],
@@ -85,6 +85,21 @@ describe('joinNetwork', () => {
     expect(await failure).toMatchObject({code: 'wifiNotFound'});
     expect(WifiManager.disconnect).toHaveBeenCalledTimes(count);
     expect(WifiManager.disconnectFromSSID).not.toHaveBeenCalled();
+  });
+
+  it('does not count the time that a system dialog is open', async () => {
+    setPlatform('Android 12');
+    attemptJoin();
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+    emitAppState('background');
+    await jest.advanceTimersByTimeAsync(60000);
+    emitAppState('active');
+    await jest.advanceTimersByTimeAsync(14999);
+    expect(WifiManager.disconnect).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(1);
+    expect(WifiManager.disconnect).toHaveBeenCalledTimes(1);
   });
 
   it('stays joined when the timeout of an earlier attempt passes', async () => {

@@ -7,6 +7,7 @@ import type {
   WifiClient,
   WifiCredentials,
 } from '../../camera/osmo/datalink/network';
+import type {Unsubscribe} from '../../helpers/events';
 
 const PROBE_TIMEOUT_MS = 1500;
 
@@ -21,7 +22,8 @@ const LINK_ERROR_CODES: Record<string, LinkErrorCode | undefined> = {
   locationPermissionMissing: 'locationDenied',
   locationServicesOff: 'locationOff',
   couldNotEnableWifi: 'wifiOff',
-  didNotFindNetwork: 'wifiNotFound',
+  // The user cancelled the dialog or the association failed, so no attempt may follow by itself.
+  didNotFindNetwork: 'wifiFailed',
   timeoutOccurred: 'wifiNotFound',
   android10ImmediatelyDroppedConnection: 'wifiUnconfirmed',
   // iOS
@@ -36,6 +38,24 @@ function convertJoinError({code = 'unknown'}: {code?: string}): LinkError {
   );
 }
 
+/** Counts only while the app is active, from zero each time, so a system prompt never times out. */
+function startActiveTimeout(
+  onTimeout: () => void,
+  timeoutMs: number,
+): Unsubscribe {
+  let timer = setTimeout(onTimeout, timeoutMs);
+  const subscription = AppState.addEventListener('change', state => {
+    clearTimeout(timer);
+    if (state === 'active') {
+      timer = setTimeout(onTimeout, timeoutMs);
+    }
+  });
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
 export class SystemWifiClient implements WifiClient {
   private rejectPendingJoin: ((error: LinkError) => void) | null = null;
 
@@ -44,7 +64,10 @@ export class SystemWifiClient implements WifiClient {
     timeoutMs: number,
   ): Promise<void> {
     this.abandonPendingJoin();
-    const timer = setTimeout(() => this.handleTimeout(timeoutMs), timeoutMs);
+    const cancelTimeout = startActiveTimeout(
+      () => this.handleTimeout(timeoutMs),
+      timeoutMs,
+    );
     return new Promise<void>((resolve, reject) => {
       this.rejectPendingJoin = reject;
       WifiManager.connectToProtectedWifiSSID({
@@ -56,7 +79,7 @@ export class SystemWifiClient implements WifiClient {
         () => resolve(),
         error => reject(convertJoinError(error)),
       );
-    }).finally(() => clearTimeout(timer));
+    }).finally(cancelTimeout);
   }
 
   leaveNetwork(ssid: string): void {
