@@ -29,9 +29,11 @@ g++ -std=c++20 -Wall -Wextra -Werror -pthread -I "$module_directory/cpp" \
 "$output_directory/DatagramSocketTest"
 
 echo 'Parsing the Kotlin and Swift sources'
+# The parser marks a missing token with an empty node, and other syntax errors with ERROR.
+rule="{any: [{kind: ERROR}, {kind: source_file, has: {regex: '^$', stopBy: end}}]}"
 for language in kotlin swift; do
   npx ast-grep scan android ios "$module_directory/android" "$module_directory/ios" \
-    --inline-rules "{id: syntax-error, language: $language, severity: error, rule: {kind: ERROR}}"
+    --inline-rules "{id: syntax-error, language: $language, severity: error, rule: $rule}"
 done
 
 echo 'Parsing the manifest, resources and property lists'
