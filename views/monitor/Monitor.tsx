@@ -1,15 +1,9 @@
-import {type FC, useEffect} from 'react';
+import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useIsLandscape} from '../../components/useIsLandscape';
 import {colors} from '../../helpers/theme';
-import {useServices} from '../../services/ServicesContext';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {
-  closePanel,
-  selectIsCleanView,
-  selectOpenSheet,
-} from '../../store/monitor';
+import {closePanel, selectOpenSheet} from '../../store/monitor';
 import {ToolsSheet} from '../tools/ToolsSheet';
 import {DetailsSheet} from './details/DetailsSheet';
 import {ExposureSheet} from './exposure/ExposureSheet';
@@ -23,6 +17,7 @@ import {MonitorOverlays} from './MonitorOverlays';
 import {getBannerHeight, useBanners} from './notices/useBanners';
 import {RestoreButton} from './RestoreButton';
 import {TopBar} from './top-bar/TopBar';
+import {useFullScreen} from './useFullScreen';
 
 const SHEETS = {
   tools: ToolsSheet,
@@ -31,19 +26,12 @@ const SHEETS = {
 };
 
 export const Monitor: FC = () => {
-  const {navigator} = useServices();
   const dispatch = useAppDispatch();
   const banners = useBanners();
   const {layout, onLayout} = useMonitorLayout(getBannerHeight(banners));
   const openSheet = useAppSelector(selectOpenSheet);
   const OpenSheet = openSheet && SHEETS[openSheet];
-
-  const isCleanView = useAppSelector(selectIsCleanView);
-  const isFullScreen = useIsLandscape() || isCleanView;
-  useEffect(
-    () => navigator.setMonitorFullScreen(isFullScreen),
-    [navigator, isFullScreen],
-  );
+  useFullScreen();
 
   return (
     <View onLayout={onLayout} style={styles.screen}>

@@ -1,4 +1,5 @@
-import {secondsToHours, secondsToMinutes} from 'date-fns';
+import {secondsToHours} from 'date-fns/secondsToHours';
+import {secondsToMinutes} from 'date-fns/secondsToMinutes';
 
 import {MISSING_VALUE} from '../../../helpers/format';
 import {selectCameraState} from '../../../store/camera';

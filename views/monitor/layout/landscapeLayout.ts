@@ -11,7 +11,6 @@ import {
   EV_BUTTON_SIZE,
   GAP,
   READOUT_HEIGHT,
-  SMALL_GAP,
   WIDE_PICTURE,
 } from './metrics';
 import {computeOverlayLayout} from './overlayLayout';
