@@ -1,0 +1,20 @@
+import {connectUntil} from './ConnectionHarness';
+import {runSoak} from './runSoak';
+
+afterEach(() => jest.clearAllTimers());
+
+it('survives an outage, the background and a power cycle with a constant timer count', async () => {
+  const app = await connectUntil('streaming');
+  const timerCounts = new Set();
+
+  const minutes = await runSoak(app, {
+    minuteCount: 3,
+    advanceTime: jest.advanceTimersByTimeAsync,
+    onMinuteEnd: () => timerCounts.add(jest.getTimerCount()),
+  });
+
+  expect(minutes).toEqual(
+    Array(3).fill({hasRecallArrived: true, endsWithLivePicture: true}),
+  );
+  expect(timerCounts.size).toBe(1);
+});
