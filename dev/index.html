@@ -6,7 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Panbar</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/assets/app-icon.svg" />
+    <link rel="stylesheet" href="/dev/desktop/desktop.css" />
     <style>
       @font-face {
         font-family: Inter-Regular;
