@@ -1,4 +1,8 @@
-import {AbortError, waitForDelay} from '../../../helpers/async';
+import {
+  AbortError,
+  waitForDelay,
+  type WaitOptions,
+} from '../../../helpers/async';
 import {LinkError, type LinkErrorCode} from '../../LinkError';
 import {runCancellableTask, waitForPromise} from '../cancellation';
 import type {WifiCredentials} from '../datalink/network';
@@ -9,11 +13,13 @@ import type {BleTransport} from './BleTransport';
 import {readCredentials} from './readCredentials';
 import {requestPairing} from './requestPairing';
 
-/** Counted from the start of the connection, so that a busy camera is reported within 15 s of the tap. */
-const BUSY_TIMEOUT_MS = 14000;
 const CREDENTIALS_TIMEOUT_MS = 12000;
 const PAIRING_RETRY_COUNT = 2;
 const PAIRING_RETRY_DELAY_MS = 3000;
+
+interface ChannelTaskOptions extends WaitOptions {
+  disconnectCode: LinkErrorCode;
+}
 
 /** The BLE steps of a connection: connect, pair and read the Wi-Fi credentials. */
 export class BleSession {
@@ -21,8 +27,6 @@ export class BleSession {
   private isPaired = false;
   private deviceId = '';
   private previousClose = Promise.resolve();
-  /** Null once the user has been asked for approval or the credentials have been read. */
-  private busyDeadlineMs: number | null = null;
 
   constructor(
     private readonly ble: BleTransport,
@@ -40,7 +44,6 @@ export class BleSession {
 
   connect(deviceId: string, signal: AbortSignal): Promise<void> {
     this.deviceId = deviceId;
-    this.busyDeadlineMs = performance.now() + BUSY_TIMEOUT_MS;
     return this.openChannel(signal);
   }
 
@@ -58,11 +61,9 @@ export class BleSession {
 
   /** Resolves with null when the camera withholds the credentials or never has them ready. */
   readCredentials(signal: AbortSignal): Promise<WifiCredentials | null> {
-    const timeoutMs = Math.min(CREDENTIALS_TIMEOUT_MS, this.getBusyTimeoutMs());
-    this.busyDeadlineMs = null;
     return this.runOnChannel(readCredentials, {
       signal,
-      timeoutMs,
+      timeoutMs: CREDENTIALS_TIMEOUT_MS,
       disconnectCode: 'bluetoothFailed',
     });
   }
@@ -72,12 +73,6 @@ export class BleSession {
     this.previousClose = this.channel?.close() ?? this.previousClose;
     this.channel = null;
     this.isPaired = false;
-  }
-
-  private getBusyTimeoutMs(): number {
-    return this.busyDeadlineMs === null
-      ? BUSY_TIMEOUT_MS
-      : this.busyDeadlineMs - performance.now();
   }
 
   private async openChannel(signal: AbortSignal): Promise<void> {
@@ -99,10 +94,7 @@ export class BleSession {
     this.events.emit('log', 'BLE connected');
     await this.runOnChannel(
       (openChannel, taskSignal) => openChannel.enableNotifications(taskSignal),
-      {
-        signal,
-        disconnectCode: 'cameraBusy',
-      },
+      {signal, disconnectCode: 'cameraBusy'},
     );
   }
 
@@ -124,10 +116,7 @@ export class BleSession {
     pairingId: string,
     signal: AbortSignal,
   ): Promise<boolean | null> {
-    const handlePrompt = (): void => {
-      this.busyDeadlineMs = null;
-      this.events.emit('approvalRequested');
-    };
+    const handlePrompt = (): void => this.events.emit('approvalRequested');
     return this.runOnChannel(
       (channel, taskSignal) =>
         requestPairing(channel, pairingId, handlePrompt, taskSignal),
@@ -145,9 +134,9 @@ export class BleSession {
         'log',
         `Pairing refused; retry ${retry} of ${PAIRING_RETRY_COUNT}`,
       );
-      if (!(await this.reconnectAfterRefusal(signal))) {
-        return false;
-      }
+      this.close();
+      await waitForDelay(PAIRING_RETRY_DELAY_MS, signal);
+      await this.openChannel(signal);
       if (await this.attemptPairing(pairingId, signal)) {
         return true;
       }
@@ -155,29 +144,10 @@ export class BleSession {
     return false;
   }
 
-  private async reconnectAfterRefusal(signal: AbortSignal): Promise<boolean> {
-    this.close();
-    const isConnected = await runCancellableTask(
-      async taskSignal => {
-        await waitForDelay(PAIRING_RETRY_DELAY_MS, taskSignal);
-        return this.openChannel(taskSignal).then(
-          () => true,
-          () => false,
-        );
-      },
-      {signals: [signal], timeoutMs: this.getBusyTimeoutMs()},
-    );
-    return isConnected === true;
-  }
-
   /** Resolves with null after `timeoutMs`. Rejects with `disconnectCode` when BLE is or goes down. */
   private async runOnChannel<Result>(
     task: (channel: BleChannel, signal: AbortSignal) => Promise<Result>,
-    {
-      signal,
-      timeoutMs,
-      disconnectCode,
-    }: {signal: AbortSignal; timeoutMs?: number; disconnectCode: LinkErrorCode},
+    {signal, timeoutMs, disconnectCode}: ChannelTaskOptions,
   ): Promise<Result | null> {
     const {channel} = this;
     if (!channel) {
