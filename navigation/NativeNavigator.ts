@@ -67,6 +67,7 @@ export class NativeNavigator implements Navigator {
           animate: false,
         },
         statusBar: {visible: !isFullScreen},
+        navigationBar: {visible: !isFullScreen},
       });
     }
   }

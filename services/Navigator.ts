@@ -17,7 +17,7 @@ export interface Navigator {
   selectTab(tab: TabScreen): void;
   pushScreen(screen: DetailScreen): void;
   popScreen(): void;
-  /** Hides the tab bar and the status bar on Monitor only. */
+  /** Hides the tab bar and the system bars. Pass true only while Monitor is visible. */
   setMonitorFullScreen(isFullScreen: boolean): void;
   setTabsLocked(isLocked: boolean): void;
   /** The navigation library re-applies its own orientation option, so it must know the lock. */
