@@ -55,6 +55,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: {'import/ignore': ['node_modules']},
   ignorePatterns: ['build/', '**/generated/'],
   rules: {'react/react-in-jsx-scope': 'off'},
   overrides: [
