@@ -4,6 +4,7 @@ import {
   type ConnectionState,
   INITIAL_CONNECTION_STATE,
 } from '../camera/connection/CameraConnection';
+import {hasConnected} from '../camera/connection/transitions';
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -19,6 +20,7 @@ export const connectionSlice = createSlice({
     /** Whether a camera is being connected, connected or being reconnected. */
     selectIsCameraActive: state =>
       state.camera !== null && state.status !== 'failed',
+    selectHasConnected: hasConnected,
     selectIsControlAvailable: state => state.isControlAvailable,
   },
 });
@@ -29,5 +31,6 @@ export const {
   selectConnectionStatus,
   selectCurrentCamera,
   selectIsCameraActive,
+  selectHasConnected,
   selectIsControlAvailable,
 } = connectionSlice.selectors;

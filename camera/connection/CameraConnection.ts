@@ -38,7 +38,7 @@ export interface ConnectionState {
   error: ConnectionError | null;
   /** The camera being connected, connected, or last failed. */
   camera: CameraIdentity | null;
-  /** The step in progress, or the one that failed. */
+  /** The step of the first connection that is in progress or has failed; null once all have passed. */
   step: ConnectionStep | null;
   /** From 1 while `status` is `reconnecting`, else 0. */
   reconnectAttempt: number;

@@ -23,7 +23,7 @@ import type {
   TaskContext,
   VideoOutput,
 } from './tasks/TaskContext';
-import {applyEvent} from './transitions';
+import {applyEvent, hasConnected} from './transitions';
 
 /** Join failures that the user resolves in the system settings, outside the app. */
 const SETTINGS_ERRORS: readonly (ConnectionError | null)[] = [
@@ -81,7 +81,6 @@ export class ConnectionMachine implements CameraConnection {
     this.target = {
       camera,
       pairingId,
-      hasConnected: false,
       isDatalinkOpen: false,
       isSuspended: false,
     };
@@ -95,7 +94,7 @@ export class ConnectionMachine implements CameraConnection {
     }
     if (this.target === null) {
       this.startScan();
-    } else if (this.target.hasConnected) {
+    } else if (hasConnected(this.state)) {
       this.runCameraTask(reconnectImmediately);
     } else {
       this.connectCamera(this.target.camera, this.target.pairingId);
@@ -120,7 +119,7 @@ export class ConnectionMachine implements CameraConnection {
 
   suspend(): void {
     this.stopScan();
-    if (!this.target?.hasConnected) {
+    if (this.target === null || !hasConnected(this.state)) {
       return;
     }
     this.dependencies.control.stopMotion();
@@ -145,7 +144,7 @@ export class ConnectionMachine implements CameraConnection {
 
   private releaseTarget(): void {
     this.taskController.abort();
-    if (this.target?.hasConnected) {
+    if (hasConnected(this.state)) {
       this.dependencies.control.releaseCamera();
     }
     this.target = null;
@@ -166,9 +165,6 @@ export class ConnectionMachine implements CameraConnection {
       return false;
     }
     this.state = state;
-    if (this.target !== null && state.isControlAvailable) {
-      this.target.hasConnected = true;
-    }
     if (describeState(state) !== describeState(previousState)) {
       this.events.emit('log', describeState(state));
     }

@@ -67,6 +67,11 @@ export function getPhase(state: ConnectionState): ConnectionPhase {
   return state.controlOnlyCause === null ? state.status : 'controlOnly';
 }
 
+/** True from the end of the connection steps until the disconnect, also after a link loss. */
+export function hasConnected({camera, step}: ConnectionState): boolean {
+  return camera !== null && step === null;
+}
+
 /** The fields that hold a value after `event`. All others return to their initial values. */
 function getNextFields(
   state: ConnectionState,

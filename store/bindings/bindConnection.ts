@@ -1,6 +1,6 @@
 import type {Services} from '../../services/Services';
 import {saveCameraProfile} from '../cameraProfiles';
-import {setConnectionState} from '../connection';
+import {selectHasConnected, setConnectionState} from '../connection';
 import {appendLogEntry, type LogSource} from '../connectionLog';
 import {leaveConnectScreen} from '../connectionThunks';
 import {
@@ -8,16 +8,15 @@ import {
   setBluetoothStatus,
   updateNearbyCamera,
 } from '../discovery';
+import {observeState} from '../observeState';
 import type {AppStore} from '../types';
-import {selectVisibleScreen} from '../visibleScreen';
 
 function bindState(store: AppStore, {connection}: Services): void {
-  connection.events.on('state', state => {
-    store.dispatch(setConnectionState(state));
-    if (
-      state.isControlAvailable &&
-      selectVisibleScreen(store.getState()) === 'Connect'
-    ) {
+  connection.events.on('state', state =>
+    store.dispatch(setConnectionState(state)),
+  );
+  observeState(store, selectHasConnected, hasConnected => {
+    if (hasConnected) {
       store.dispatch(leaveConnectScreen());
     }
   });

@@ -34,8 +34,8 @@ export const ConnectionCard: FC<ConnectionCardProps> = ({
 }) => {
   const {connection} = useServices();
   const hasFailed = error !== null;
-  // No step is in progress after a link loss, or between the first frame and the change of screen.
-  const shownStep = step ?? (hasFailed ? 'bluetooth' : 'video');
+  // No step is in progress between the first frame and the change of screen.
+  const shownStep = step ?? 'video';
   const {title, hint} = hasFailed
     ? describeError(error)
     : messages.steps[shownStep];

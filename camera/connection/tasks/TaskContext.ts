@@ -20,8 +20,6 @@ export interface VideoOutput {
 export interface CameraTarget {
   readonly camera: CameraIdentity;
   readonly pairingId: string;
-  /** Whether streaming or control-only mode was ever reached. */
-  hasConnected: boolean;
   isDatalinkOpen: boolean;
   /** The background ended the stream, or the wait for an advertisement. */
   isSuspended: boolean;
