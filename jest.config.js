@@ -4,6 +4,11 @@ module.exports = {
   testEnvironment: './test/support/SkiaEnvironment.js',
   testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
+  moduleNameMapper: {
+    // Metro loads the source. In the compiled copy, Babel misses some gesture callbacks' worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
