@@ -91,6 +91,8 @@ export interface CameraConnector {
   /** Handshake, registration, subscriptions and the live view request. Replaces an open datalink. */
   openDatalink(signal: AbortSignal): Promise<void>;
   closeDatalink(): void;
+  /** Lets the camera advertise again. Unlike `disconnect`, it keeps what a reconnect needs. */
+  closeBluetooth(): void;
   /**
    * Closes everything, leaves the camera's Wi-Fi, forgets its password and resets the telemetry.
    * Commands still queued for BLE are written first, 120 ms apart. The next `openDatalink` counts

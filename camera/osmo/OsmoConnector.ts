@@ -123,11 +123,15 @@ export class OsmoConnector implements CameraConnector {
     this.datalink.close();
   }
 
+  closeBluetooth(): void {
+    this.ble.close();
+  }
+
   disconnect(): void {
     this.lifetime.abort();
     this.lifetime = new AbortController();
     this.closeDatalink();
-    this.ble.close();
+    this.closeBluetooth();
     this.wifi.leaveNetwork();
     this.wifi.forgetCredentials();
     this.liveView.reset();

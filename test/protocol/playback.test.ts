@@ -1,4 +1,5 @@
 import {recordCommands} from '../simulator/recordCommands';
+import {runConnectionSteps} from '../support/connectLink';
 import {
   advanceTime,
   countDecodedPictures,
@@ -29,9 +30,11 @@ describe.each(['Pocket 4 Pro', 'Pocket 3'])('playback on a %s', model => {
   });
 
   it('survives a reconnect', async () => {
-    const {link, camera, signal} = await openPlayback();
+    const {link, camera} = await openPlayback();
+    link.closeDatalink();
+    link.closeBluetooth();
 
-    await settlePromise(link.openDatalink(signal));
+    await settlePromise(runConnectionSteps(link, camera.identity));
     await advanceTime(3000);
 
     expect(camera.settings.isPlayback).toBe(true);

@@ -55,7 +55,7 @@ export function isApprovalRequest(frame: DumlFrame): boolean {
   );
 }
 
-export type PairingStatus = 'approved' | 'prompting' | 'refused';
+type PairingStatus = 'approved' | 'prompting' | 'refused';
 
 const PAIRING_STATUSES: Partial<Record<number, PairingStatus>> = {
   0x01: 'approved',

@@ -1,5 +1,5 @@
-export type RecoveryAction = 'enable' | 'register' | 'handshake';
-export type VideoFault = 'noVideo' | 'noKeyframe' | 'stalled' | 'pictureLost';
+type RecoveryAction = 'enable' | 'register' | 'handshake';
+type VideoFault = 'noVideo' | 'noKeyframe' | 'stalled' | 'pictureLost';
 
 interface RecoveryStep {
   /** Counted from the previous live view request. */
