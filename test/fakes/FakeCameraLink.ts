@@ -107,8 +107,12 @@ export class FakeCameraLink implements CameraLink {
 
   closeDatalink(): void {}
 
-  disconnect(): void {
+  closeBluetooth(): void {
     this.isConnected = false;
+  }
+
+  disconnect(): void {
+    this.closeBluetooth();
     this.reportTelemetry(INITIAL_TELEMETRY);
   }
 
