@@ -62,9 +62,7 @@ export async function reconnectCamera(
     return;
   }
   // A camera does not advertise while it is connected.
-  if (link.isBluetoothConnected()) {
-    link.disconnect();
-  }
+  link.closeBluetooth();
   dispatch({type: 'errorOccurred', error});
   if (error === 'linkLost') {
     await waitForAdvertisement(context);
