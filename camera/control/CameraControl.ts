@@ -56,6 +56,7 @@ export type ControlNotice =
   | {type: 'changeUnconfirmed'; feature: CameraFeature}
   | {type: 'zoomLimited'; maximumZoom: number}
   | {type: 'zoomBlockedByColorMode'}
+  | {type: 'lockFailed'}
   | {type: 'evLimitedByShutter'}
   | {type: 'subjectNotFound'}
   | {type: 'trackingLost'};

@@ -48,7 +48,7 @@ export class CameraController implements CameraControl {
     );
     link.events.on('datalinkLost', () => this.stopMotion());
     link.events.on('trafficResumed', () => {
-      parts.gimbal.stopGimbal();
+      parts.gimbal.resendStops();
       parts.zoom.stopZoom();
       parts.tracker.resendUnansweredClear();
     });

@@ -4,27 +4,33 @@ import type {AttitudeReport} from '../control/gimbal/AttitudeMonitor';
 import type {GimbalDriver} from '../control/gimbal/GimbalDriver';
 import {getDeflectionForSpeed} from '../control/gimbal/stickSpeed';
 import type {Attitude} from '../types';
+import {AttitudePredictor} from './AttitudePredictor';
 import type {GimbalMove, MoveStatus} from './GimbalMove';
 
 /** Degrees per second for each degree of error. */
-const MAXIMUM_GAIN = 2;
-const MAXIMUM_DEGREES_PER_SECOND = 42;
+const PROPORTIONAL_GAIN = 2;
+/** Added to the proportional speed, which alone would take a second for the last half degree. */
+const APPROACH_DEGREES_PER_SECOND = 0.7;
 
 /**
  * Steers with the stick, in proportion to the error. The error is that of the predicted attitude:
  * steering by the late reports alone overshoots by several degrees.
  */
 export class ClosedLoopMove implements GimbalMove {
+  private readonly predictor: AttitudePredictor;
+
   constructor(
     private readonly gimbal: GimbalDriver,
     private readonly stickSpeeds: GimbalProfile['stickSpeeds'],
     private readonly target: Attitude,
     private readonly earliestEndMs: number,
-  ) {}
+  ) {
+    this.predictor = new AttitudePredictor(gimbal.velocityHistory);
+  }
 
   advanceMove(report: AttitudeReport): MoveStatus {
-    const {gimbal, stickSpeeds, target} = this;
-    const predicted = gimbal.predictAttitude(report);
+    const {gimbal, target} = this;
+    const predicted = this.predictor.predictAttitude(report);
     if (isSameAttitude(predicted, target)) {
       gimbal.centerStick();
       return {
@@ -32,25 +38,30 @@ export class ClosedLoopMove implements GimbalMove {
         remainingDegrees: 0,
       };
     }
-    const remainingDegrees = getAngularDistance(predicted, target);
+    this.reduceError(target.pan - predicted.pan, target.tilt - predicted.tilt);
+    return {
+      phase: 'moving',
+      remainingDegrees: getAngularDistance(predicted, target),
+    };
+  }
+
+  private reduceError(panError: number, tiltError: number): void {
+    const {stickSpeeds} = this;
     const remainingSeconds =
       Math.max(0, this.earliestEndMs - performance.now()) / 1000;
-    // One gain for both axes keeps the path straight.
+    const approachGain =
+      PROPORTIONAL_GAIN +
+      APPROACH_DEGREES_PER_SECOND / Math.hypot(panError, tiltError);
+    const fullSpeed = stickSpeeds[stickSpeeds.length - 1].degreesPerSecond;
+    // One gain for both axes keeps the path straight, also when the faster axis is at full speed.
     const gain = Math.min(
-      MAXIMUM_GAIN,
-      MAXIMUM_DEGREES_PER_SECOND / remainingDegrees,
-      1 / remainingSeconds,
+      Math.min(approachGain, 1 / remainingSeconds) /
+        this.predictor.getSpeedScale(),
+      fullSpeed / Math.max(Math.abs(panError), Math.abs(tiltError)),
     );
-    gimbal.sendStick({
-      pan: getDeflectionForSpeed(
-        stickSpeeds,
-        gain * (target.pan - predicted.pan),
-      ),
-      tilt: getDeflectionForSpeed(
-        stickSpeeds,
-        gain * (target.tilt - predicted.tilt),
-      ),
+    this.gimbal.sendStick({
+      pan: getDeflectionForSpeed(stickSpeeds, gain * panError),
+      tilt: getDeflectionForSpeed(stickSpeeds, gain * tiltError),
     });
-    return {phase: 'moving', remainingDegrees};
   }
 }

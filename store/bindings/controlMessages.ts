@@ -39,6 +39,12 @@ function describeFailure(featureName: string, result: CommandResult): string {
   }
 }
 
+function describeUnconfirmedChange(feature: CameraFeature): string {
+  return feature === 'record'
+    ? 'Recording didn’t start or stop — check the camera'
+    : `${FEATURE_NAMES[feature]} not changed — the camera didn’t confirm it`;
+}
+
 /** A take that did not start or stop costs more than any other failure. */
 function getFailureTone(feature: CameraFeature): Toast['tone'] {
   return feature === 'record' ? 'error' : 'warning';
@@ -54,9 +60,7 @@ export function createNoticeToast(notice: ControlNotice): Toast {
     case 'changeUnconfirmed':
       return {
         tone: getFailureTone(notice.feature),
-        text: `${
-          FEATURE_NAMES[notice.feature]
-        } not changed — the camera didn’t confirm it`,
+        text: describeUnconfirmedChange(notice.feature),
       };
     case 'zoomLimited':
       return {
@@ -74,6 +78,11 @@ export function createNoticeToast(notice: ControlNotice): Toast {
       return {
         tone: 'info',
         text: 'Shutter limit reached — release AE/AF lock to go further',
+      };
+    case 'lockFailed':
+      return {
+        tone: 'warning',
+        text: 'The camera couldn’t lock exposure and focus',
       };
     case 'subjectNotFound':
       return {tone: 'warning', text: 'No subject found — draw the box again'};

@@ -15,7 +15,7 @@ import {
 import {roundEv} from './stops';
 
 /** The focus point also moves the metering. This is the time to adapt and report the new exposure. */
-const METERING_DELAY_MS = 800;
+const METERING_DELAY_MS = 1200;
 
 type UserSettings = Pick<CameraTelemetry, 'exposureMode' | 'focusMode' | 'ev'>;
 
@@ -111,6 +111,7 @@ export class AeAfLock {
       (!this.isHoldingExposure() || (await this.lockExposure(lock)));
     if (!isLocked) {
       this.releaseLock();
+      this.context.publisher.publishNotice({type: 'lockFailed'});
     }
   }
 

@@ -13,28 +13,28 @@ export interface LockedExposure {
 }
 
 /** The listed ISO and shutter nearest to the applied ones; null when the camera has not reported them. */
-export function findLockedExposure({
-  iso,
-  isoOptions,
-  shutter,
-  shutterOptions,
-  ev,
-}: CameraTelemetry): LockedExposure | null {
-  if (
-    iso === null ||
-    shutter === null ||
-    isoOptions.length === 0 ||
-    shutterOptions.length === 0
-  ) {
+export function findLockedExposure(
+  telemetry: CameraTelemetry,
+): LockedExposure | null {
+  const {iso, isoOptions, shutter, frameRate, ev} = telemetry;
+  if (iso === null || shutter === null) {
+    return null;
+  }
+  const seconds = parseShutterSeconds(shutter);
+  // A model's default list also holds shutters that are longer than a frame.
+  const longestSeconds = Math.max(
+    seconds,
+    frameRate ? 1 / frameRate : Infinity,
+  );
+  const shutterOptions = telemetry.shutterOptions.filter(
+    option => parseShutterSeconds(option) <= longestSeconds,
+  );
+  if (isoOptions.length === 0 || shutterOptions.length === 0) {
     return null;
   }
   return {
     iso: findNearestOption(isoOptions, iso, Number),
-    shutter: findNearestOption(
-      shutterOptions,
-      parseShutterSeconds(shutter),
-      parseShutterSeconds,
-    ),
+    shutter: findNearestOption(shutterOptions, seconds, parseShutterSeconds),
     ev: ev ?? 0,
     shutterOptions,
   };

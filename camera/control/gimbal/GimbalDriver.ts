@@ -18,11 +18,19 @@ const REST_DURATION_MS = 180;
  * reports do not show yet. All pans are unwrapped.
  */
 export class GimbalDriver {
+  /** Of the stick commands, by the profile's speed table. */
+  readonly velocityHistory = new VelocityHistory();
   private readonly monitor: AttitudeMonitor;
-  private readonly history = new VelocityHistory();
-  private readonly stopRepeater = new StopRepeater(() => this.sendStop());
+  private readonly stopRepeater = new StopRepeater(() =>
+    this.link.stopGimbal(),
+  );
+  /** Stick input does not end these repeats, since a timed move may override the stick. */
+  private readonly interruptRepeater = new StopRepeater(() =>
+    this.link.interruptMove(),
+  );
   private motionEndMs = -Infinity;
   private timedMoveEndMs = -Infinity;
+  private isTimedMoveCancelled = false;
 
   constructor(private readonly link: CameraLink) {
     this.monitor = new AttitudeMonitor(link);
@@ -33,7 +41,7 @@ export class GimbalDriver {
     this.link.sendStick(deflection);
     this.motionEndMs = Infinity;
     const {stickSpeeds} = this.link.getGimbalProfile();
-    this.history.recordVelocity({
+    this.velocityHistory.recordVelocity({
       pan: getSpeedForDeflection(stickSpeeds, deflection.pan),
       tilt: getSpeedForDeflection(stickSpeeds, deflection.tilt),
     });
@@ -53,8 +61,9 @@ export class GimbalDriver {
       durationMs,
     );
     if (isSent) {
-      this.stopRepeater.cancelRepeats();
+      this.cancelAllRepeats();
       this.motionEndMs = performance.now() + durationMs;
+      this.isTimedMoveCancelled = false;
       // If this command is lost, an earlier and longer move is still running.
       this.timedMoveEndMs = Math.max(this.timedMoveEndMs, this.motionEndMs);
     }
@@ -62,27 +71,28 @@ export class GimbalDriver {
   }
 
   recenterGimbal(): Promise<CommandResult> {
-    this.stopRepeater.cancelRepeats();
+    this.cancelAllRepeats();
     this.motionEndMs = performance.now();
     return this.link.recenterGimbal();
   }
 
   stopGimbal(): void {
-    this.stopRepeater.sendStops();
     this.motionEndMs = Math.min(this.motionEndMs, performance.now());
-    this.history.recordVelocity({pan: 0, tilt: 0});
+    this.isTimedMoveCancelled = true;
+    this.resendStops();
+  }
+
+  /** Makes up for lost stops. A timed move that was not cancelled continues. */
+  resendStops(): void {
+    this.stopRepeater.sendStops();
+    this.velocityHistory.recordVelocity({pan: 0, tilt: 0});
+    if (this.isTimedMoveCancelled && performance.now() < this.timedMoveEndMs) {
+      this.interruptRepeater.sendStops();
+    }
   }
 
   getReport(): AttitudeReport | null {
     return this.monitor.getReport();
-  }
-
-  /** The attitude at which the gimbal would come to rest if the stick were centred now. */
-  predictAttitude({attitude, receivedAtMs}: AttitudeReport): Attitude {
-    return this.history.extrapolateAttitude(
-      attitude,
-      receivedAtMs - FEEDBACK_DELAY_MS,
-    );
   }
 
   /** Whether the reports have caught up with the commands and show no motion. */
@@ -95,11 +105,8 @@ export class GimbalDriver {
     );
   }
 
-  private sendStop(): void {
-    this.link.stopGimbal();
-    // A centred stick is not known to end a timed move.
-    if (performance.now() < this.timedMoveEndMs) {
-      this.link.interruptMove();
-    }
+  private cancelAllRepeats(): void {
+    this.stopRepeater.cancelRepeats();
+    this.interruptRepeater.cancelRepeats();
   }
 }

@@ -23,15 +23,15 @@ export class VelocityHistory {
     }
   }
 
-  /** Adds the rotation commanded from `sinceMs` until now to `attitude`. */
-  extrapolateAttitude(attitude: Attitude, sinceMs: number): Attitude {
-    let {pan, tilt} = attitude;
+  /** The rotation in degrees that was commanded between two times. */
+  getRotation(fromMs: number, toMs: number): Attitude {
+    const rotation = {pan: 0, tilt: 0};
     this.entries.forEach(({startMs, velocity}, index) => {
-      const endMs = this.entries[index + 1]?.startMs ?? performance.now();
-      const seconds = Math.max(0, endMs - Math.max(startMs, sinceMs)) / 1000;
-      pan += velocity.pan * seconds;
-      tilt += velocity.tilt * seconds;
+      const endMs = Math.min(toMs, this.entries[index + 1]?.startMs ?? toMs);
+      const seconds = Math.max(0, endMs - Math.max(startMs, fromMs)) / 1000;
+      rotation.pan += velocity.pan * seconds;
+      rotation.tilt += velocity.tilt * seconds;
     });
-    return {pan, tilt};
+    return rotation;
   }
 }

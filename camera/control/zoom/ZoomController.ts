@@ -1,5 +1,6 @@
 import {clampValue} from '../../../helpers/math';
 import {startRateLoop} from '../../../helpers/rateLoop';
+import {ZOOM_RANGE} from '../../types';
 import {COMMAND_PERIOD_MS, ZOOM_DOUBLINGS_PER_SECOND} from '../CameraControl';
 import type {ZoomDriver} from './ZoomDriver';
 
@@ -45,10 +46,12 @@ export class ZoomController {
     }
     let zoom = startZoom;
     const advanceZoom = (): void => {
-      if (this.speed !== 0) {
-        zoom =
-          this.driver.clampZoom(zoom) * 2 ** (this.speed * DOUBLINGS_PER_TICK);
-        this.driver.requestZoom(zoom);
+      // The camera's own controls can exceed the range, from where a clamped target would zoom out.
+      const isBeyondRange = this.speed > 0 && zoom > ZOOM_RANGE.maximum;
+      if (this.speed !== 0 && !isBeyondRange) {
+        const requestedZoom = zoom * 2 ** (this.speed * DOUBLINGS_PER_TICK);
+        this.driver.requestZoom(requestedZoom);
+        zoom = this.driver.clampZoom(requestedZoom);
       }
     };
     this.stopLoop = startRateLoop(COMMAND_PERIOD_MS, advanceZoom);
