@@ -13,13 +13,17 @@ import {getSceneView, type SceneView} from './sceneView';
 
 /** The published picture and the two before it, which a canvas may still be drawing. */
 const RETAINED_IMAGE_COUNT = 3;
-const MAXIMUM_IDLE_MS = 100;
+/**
+ * The pause after a render, in multiples of its duration. Without a GPU this drops frames, so that
+ * touches and the protocol, which share the thread, keep their timing.
+ */
+const PAUSE_RATIOS = {camera: 0.5, subjectOnly: 4};
 /** Drawing it uploads the panorama and compiles the shaders before a stream waits for them. */
 const WARM_UP_VIEW: SceneView = {
-  size: {width: 4, height: 4},
+  size: {width: 8, height: 8},
   pose: {pan: 0, tilt: 0, zoom: 1},
   gain: [1, 1, 1],
-  defocus: 0,
+  blurRadius: 1,
   subjectPoint: {x: 0.5, y: 0.5},
 };
 
@@ -30,8 +34,7 @@ export class SceneDecoder implements VideoDecoder {
   private renderer: SceneRenderer | null = null;
   private output: {size: Size; onFrame: () => void} | null = null;
   private readonly images: SkImage[] = [];
-  private publishedViewKey = '';
-  private idleUntilMs = 0;
+  private lastRender = {cameraKey: '', subjectKey: '', endMs: 0, durationMs: 0};
 
   constructor(
     panorama: Promise<SkImage>,
@@ -50,7 +53,7 @@ export class SceneDecoder implements VideoDecoder {
   decodeAccessUnit(): boolean {
     const {output, renderer} = this;
     const camera = this.getCamera();
-    if (output && renderer && camera && performance.now() >= this.idleUntilMs) {
+    if (output && renderer && camera) {
       this.publishView(renderer, getSceneView(camera, output.size));
       output.onFrame();
     }
@@ -66,17 +69,28 @@ export class SceneDecoder implements VideoDecoder {
   }
 
   private publishView(renderer: SceneRenderer, view: SceneView): void {
-    const viewKey = JSON.stringify(view);
+    const {lastRender} = this;
+    const cameraKey = JSON.stringify({...view, subjectPoint: null});
+    const subjectKey = JSON.stringify(view.subjectPoint);
+    const hasCameraChanged = cameraKey !== lastRender.cameraKey;
+    const pauseMs =
+      lastRender.durationMs *
+      PAUSE_RATIOS[hasCameraChanged ? 'camera' : 'subjectOnly'];
     const startMs = performance.now();
-    const image =
-      viewKey !== this.publishedViewKey && renderer.renderView(view);
+    const isDue =
+      (hasCameraChanged || subjectKey !== lastRender.subjectKey) &&
+      startMs >= lastRender.endMs + pauseMs;
+    const image = isDue && renderer.renderView(view);
     if (!image) {
       return;
     }
-    // Without a GPU, drop frames rather than starve the protocol, which shares this thread.
     const endMs = performance.now();
-    this.idleUntilMs = endMs + Math.min((endMs - startMs) / 2, MAXIMUM_IDLE_MS);
-    this.publishedViewKey = viewKey;
+    this.lastRender = {
+      cameraKey,
+      subjectKey,
+      endMs,
+      durationMs: endMs - startMs,
+    };
     this.frame.value = image;
     if (this.images.push(image) > RETAINED_IMAGE_COUNT) {
       this.images.shift()?.dispose();

@@ -9,6 +9,7 @@ import {
 import {projectDirection} from '../../test/simulator/body/optics';
 
 const DISPLAY_GAMMA = 2.2;
+const MAXIMUM_BLUR_RADIUS = 5;
 /** How strongly red and blue follow the ratio of the white balance to the scene's light. */
 const WHITE_BALANCE_EXPONENT = 0.4;
 
@@ -18,8 +19,8 @@ export interface SceneView {
   pose: Pose;
   /** Red, green and blue factors on the encoded values. */
   gain: number[];
-  /** From 0, sharp, to 1. */
-  defocus: number;
+  /** In stream pixels. */
+  blurRadius: number;
   subjectPoint: PicturePoint | null;
 }
 
@@ -36,7 +37,7 @@ export function getSceneView(camera: CameraBody, size: Size): SceneView {
     size,
     pose,
     gain: [brightness * warmth, brightness, brightness / warmth],
-    defocus: lens.getDefocus(),
+    blurRadius: lens.getDefocus() * MAXIMUM_BLUR_RADIUS,
     subjectPoint: isSubjectNear ? point : null,
   };
 }

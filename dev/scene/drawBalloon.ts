@@ -1,39 +1,27 @@
-/** Looks into an equirectangular panorama through a pinhole lens. Angles are radians. */
-export const PANORAMA_SHADER = `
-uniform shader panorama;
-uniform float2 panoramaSize;
-uniform float2 center;
-uniform float focalLength;
-uniform float pan;
-uniform float2 tiltSinCos;
-uniform float3 gain;
+import {type SkCanvas, Skia} from '@shopify/react-native-skia';
 
-const float PI = 3.14159265;
+import {
+  FOCAL_LENGTH,
+  RADIANS_PER_DEGREE,
+} from '../../test/simulator/body/optics';
+import type {SceneView} from './sceneView';
 
-half4 main(float2 position) {
-  float right = position.x - center.x;
-  float up = center.y - position.y;
-  float height = up * tiltSinCos.y + focalLength * tiltSinCos.x;
-  float ahead = focalLength * tiltSinCos.y - up * tiltSinCos.x;
-  float longitude = pan + atan(right, ahead);
-  float latitude = atan(height, length(float2(right, ahead)));
-  float2 point = float2(0.5 + longitude / (2 * PI), 0.5 - latitude / PI);
-  return half4(saturate(panorama.eval(point * panoramaSize).rgb * gain), 1);
-}`;
-
-/** The part of the plane that BALLOON_SHADER covers, in balloon radii from its centre. */
-export const BALLOON_BOUNDS = {x: -1.1, y: -1.3, width: 2.2, height: 5.4};
+const RADIUS_RADIANS = 2.6 * RADIANS_PER_DEGREE;
+/** In stream pixels. */
+const SHARP_EDGE_WIDTH = 1.5;
+/** The part of the plane that the shader covers, in balloon radii from its centre. */
+const BOUNDS = {x: -1.4, y: -1.6, width: 2.8, height: 5.7};
 
 /** A balloon on a ribbon, lit by the window on the left and by the set's warm lamps. */
-export const BALLOON_SHADER = `
-uniform float pixelSize;
+const balloonEffect = Skia.RuntimeEffect.Make(`
+uniform float edgeWidth;
 uniform float3 gain;
 
 const float3 LATEX = float3(0.86, 0.13, 0.15);
 const float3 RIBBON = float3(0.85, 0.8, 0.72);
 
 float getCoverage(float edgeDistance) {
-  return saturate(0.5 - edgeDistance / pixelSize);
+  return saturate(0.5 - edgeDistance / edgeWidth);
 }
 
 half4 main(float2 position) {
@@ -53,4 +41,25 @@ half4 main(float2 position) {
   float ribbon = getCoverage(abs(position.x - 0.06 * drop * sin(3.5 * drop)) - 0.012)
     * step(0, drop) * saturate(2.7 - drop) * (1 - body);
   return half4(saturate(color * gain) * body + saturate(RIBBON * gain) * ribbon, body + ribbon);
-}`;
+}`);
+
+export function drawBalloon(
+  canvas: SkCanvas,
+  {blurRadius, gain, pose, size, subjectPoint}: SceneView,
+): void {
+  if (!subjectPoint || !balloonEffect) {
+    return;
+  }
+  const radius = RADIUS_RADIANS * FOCAL_LENGTH * pose.zoom;
+  const edgeWidth = (SHARP_EDGE_WIDTH + 2 * blurRadius) / radius;
+  const shader = balloonEffect.makeShader([edgeWidth, ...gain]);
+  const paint = Skia.Paint();
+  paint.setShader(shader);
+  canvas.save();
+  canvas.translate(subjectPoint.x * size.width, subjectPoint.y * size.height);
+  canvas.scale(radius, radius);
+  canvas.drawRect(BOUNDS, paint);
+  canvas.restore();
+  paint.dispose();
+  shader.dispose();
+}
