@@ -7,8 +7,15 @@ const OUTPUT_DIRECTORY = 'build/bundles';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
 }/hermesc`;
-const DEVELOPMENT_SOURCE_PATTERN =
-  /^(bench|dev|scripts|test|node_modules\/react-native-web)\//;
+const EXCLUDED_DIRECTORIES = [
+  'bench/',
+  'dev/',
+  'scripts/',
+  'test/',
+  'node_modules/react-native-web/',
+  // react-native.config.js leaves its native code out of the app.
+  'node_modules/uilib-native/',
+];
 
 function runCommand(command: string, args: string[]): void {
   execFileSync(command, args, {stdio: ['ignore', 'ignore', 'inherit']});
@@ -23,11 +30,11 @@ function checkSources(sourceMapPath: string): void {
     throw new Error(`${sourceMapPath} does not list index.js`);
   }
   const unexpected = paths.filter(path =>
-    DEVELOPMENT_SOURCE_PATTERN.test(path),
+    EXCLUDED_DIRECTORIES.some(directory => path.startsWith(directory)),
   );
   if (unexpected.length > 0) {
     throw new Error(
-      `${sourceMapPath} lists development code:\n${unexpected.join('\n')}`,
+      `${sourceMapPath} lists excluded sources:\n${unexpected.join('\n')}`,
     );
   }
 }
@@ -45,6 +52,7 @@ function buildBundle(platform: 'android' | 'ios'): void {
     // Gradle and Xcode also leave minification to hermesc.
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   checkSources(sourceMapPath);

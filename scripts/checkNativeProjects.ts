@@ -25,7 +25,8 @@ function checkAutolinking(): void {
 /** The paths, relative to ios/, of the sources and resources that the target builds. */
 function listXcodeInputPaths(): string[] {
   const project = XcodeProject.open('ios/Panbar.xcodeproj/project.pbxproj');
-  const [target] = project.rootObject.props.targets;
+  const target = project.rootObject.getMainAppTarget('ios');
+  assert(target, 'The Xcode project has no iOS app target');
   return [target.getSourcesBuildPhase(), target.getResourcesBuildPhase()]
     .flatMap(buildPhase => buildPhase.props.files)
     .map(buildFile => String(buildFile.props.fileRef?.props.path));
