@@ -170,7 +170,7 @@ export class CameraController implements CameraControl {
 
   releaseCamera(): void {
     this.stopMotion();
-    this.recall.releaseCamera();
+    this.recall.discardGimbalSettings();
     this.parts.aeAfLock.releaseLock();
     this.parts.pendingSettings.discardAllChanges();
     this.parts.features.resetFeatures();

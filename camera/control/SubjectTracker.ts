@@ -1,5 +1,6 @@
 import {ignoreAbortError, waitForDelay} from '../../helpers/async';
 import type {PictureBox} from '../types';
+import {isAnswered} from './commandResult';
 import type {ControlContext} from './ControlContext';
 
 const POLL_PERIOD_MS = 500;
@@ -42,7 +43,7 @@ export class SubjectTracker {
     this.isClearUnanswered = true;
     this.publishBox(null);
     const result = await this.context.link.clearTracking();
-    if (result !== 'unanswered' && result !== 'superseded') {
+    if (isAnswered(result)) {
       this.isClearUnanswered = false;
     }
   }

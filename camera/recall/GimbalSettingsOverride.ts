@@ -1,5 +1,6 @@
 import {waitForDelay} from '../../helpers/async';
 import type {CameraLink, GimbalSettings} from '../CameraLink';
+import {isAnswered} from '../control/commandResult';
 
 /** The gimbal needs this long to adopt a changed setting. */
 const ADOPTION_DELAY_MS = 250;
@@ -26,6 +27,7 @@ export class GimbalSettingsOverride {
 
   constructor(private readonly link: CameraLink) {}
 
+  /** Waits for a restore in progress, which would otherwise undo the next override. */
   async readSettings(): Promise<GimbalSettings | null> {
     await this.restoration;
     return this.link.readGimbalSettings();
@@ -57,7 +59,7 @@ export class GimbalSettingsOverride {
   /** Sends the command in the calling tick; sends nothing when no setting is overridden. */
   restoreSettings(): void {
     if (this.userSettings !== null) {
-      this.restoration ??= this.sendUserSettings(this.userSettings);
+      this.restoration = this.sendUserSettings(this.userSettings);
     }
   }
 
@@ -67,9 +69,9 @@ export class GimbalSettingsOverride {
   }
 
   private async sendUserSettings(settings: MoveSettings): Promise<void> {
-    if ((await this.link.setGimbalSettings(settings)) !== 'unanswered') {
+    const result = await this.link.setGimbalSettings(settings);
+    if (isAnswered(result) && this.userSettings === settings) {
       this.userSettings = null;
     }
-    this.restoration = null;
   }
 }

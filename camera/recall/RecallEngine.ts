@@ -70,12 +70,12 @@ export class RecallEngine {
     }
   }
 
-  releaseCamera(): void {
-    this.cancelRecall();
+  discardGimbalSettings(): void {
     this.settingsOverride.discardUserSettings();
   }
 
   private async runRecall(recall: ActiveRecall): Promise<void> {
+    // Both end in the calling tick; only the tracking must have ended before the gimbal moves.
     const trackingEnd = this.parts.tracker.endTracking();
     this.parts.aeAfLock.releaseLock();
     await trackingEnd;

@@ -83,3 +83,19 @@ it('keeps the settings when a recall starts while their restore is being resent'
 
   expect(camera.settings).toMatchObject(USER_SETTINGS);
 });
+
+it('restores the settings on disconnect right after a restore was lost in an outage', async () => {
+  const {control, camera, transports} = await setUpControl({
+    settings: USER_SETTINGS,
+  });
+  startRecall(control, {pan: 40}, 4000);
+  await advanceTime(500);
+  transports.conditions.isOutage = true;
+  control.cancelRecall();
+  await advanceTime(500);
+  transports.conditions.isOutage = false;
+
+  control.releaseCamera();
+
+  expect(camera.settings).toMatchObject(USER_SETTINGS);
+});

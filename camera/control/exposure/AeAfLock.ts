@@ -1,11 +1,12 @@
 import {ignoreAbortError, waitForDelay} from '../../../helpers/async';
 import type {CameraTelemetry} from '../../telemetry';
 import type {PicturePoint} from '../../types';
+import {isRefusal} from '../commandResult';
 import type {ControlContext} from '../ControlContext';
 import type {FocusController} from '../FocusController';
 import {pollUntil} from '../pollUntil';
 import {runCommandSequence} from '../runCommandSequence';
-import {CONFIRMATION_TIMEOUT_MS, isRefusal} from '../state/PendingSettings';
+import {CONFIRMATION_TIMEOUT_MS} from '../state/PendingSettings';
 import type {ExposureController} from './ExposureController';
 import {
   findLockedExposure,

@@ -1,6 +1,7 @@
 import type {CameraLink, CommandResult} from '../../CameraLink';
 import type {CameraTelemetry} from '../../telemetry';
 import type {CameraFeature} from '../CameraControl';
+import {isRefusal} from '../commandResult';
 import type {FeatureSupport} from './FeatureSupport';
 import type {StatePublisher} from './StatePublisher';
 
@@ -18,13 +19,6 @@ interface SettingChange {
 interface PendingChange extends SettingChange {
   wasConfirmed: boolean;
   timer: ReturnType<typeof setTimeout>;
-}
-
-/** An unanswered command is no refusal: the camera may have applied it and only the reply was lost. */
-export function isRefusal(result: CommandResult): boolean {
-  return (
-    result !== 'accepted' && result !== 'superseded' && result !== 'unanswered'
-  );
 }
 
 /**

@@ -1,8 +1,8 @@
 import {clampValue} from '../../../helpers/math';
 import {ZOOM_RANGE} from '../../types';
 import type {ControlNotice} from '../CameraControl';
+import {isRefusal} from '../commandResult';
 import type {ControlContext} from '../ControlContext';
-import {isRefusal} from '../state/PendingSettings';
 import {StopRepeater} from '../StopRepeater';
 
 /** About one step of the camera's zoom position. */
@@ -68,10 +68,12 @@ export class ZoomDriver {
     if (this.move.isRefused) {
       return;
     }
-    // In D-Log2 the camera accepts a target and ignores it.
-    if (telemetry.colorMode === 'D-Log2' && !isSameZoom(telemetry.zoom, zoom)) {
-      this.move.isRefused = true;
-      this.notifyOnce({type: 'zoomBlockedByColorMode'});
+    // In D-Log2 a target has no effect, even when the camera accepts it.
+    if (telemetry.colorMode === 'D-Log2') {
+      if (!this.isReportedZoom(zoom)) {
+        this.move.isRefused = true;
+        this.notifyOnce({type: 'zoomBlockedByColorMode'});
+      }
       return;
     }
     const target = this.clampZoom(zoom);
