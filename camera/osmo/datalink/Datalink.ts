@@ -54,9 +54,7 @@ export class Datalink {
     try {
       await runCancellableTask(
         taskSignal => this.connectOrThrow(pairingId, taskSignal),
-        {
-          signals: [signal, closeSignal],
-        },
+        {signals: [signal, closeSignal]},
       );
     } catch (error) {
       if (!closeSignal.aborted) {
@@ -136,8 +134,9 @@ export class Datalink {
     const channel = await runCancellableTask(
       async taskSignal => {
         for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs *= 2) {
-          lastResult = await attemptConnection(taskSignal);
+          const result = await attemptConnection(taskSignal);
           throwIfAborted(taskSignal);
+          lastResult = result;
           this.linkEvents.emit('log', `Handshake result: ${lastResult}`);
           if (lastResult === 'connected') {
             return this.channel;
