@@ -108,7 +108,6 @@ export interface CameraControl {
   captureShot(): Promise<Shot | null>;
   /** Cancels an earlier recall. */
   recallShot(shot: Shot, options: RecallOptions): Promise<RecallResult>;
-  cancelRecall(): void;
   /**
    * Before a disconnect, in the calling tick: stops motion and restores the camera's modes.
    * Only the stop repeats follow, for 250 ms.

@@ -6,6 +6,8 @@ import type {ControlContext} from './ControlContext';
 const POLL_PERIOD_MS = 500;
 /** The camera gets this many polls to find the subject. */
 const MAXIMUM_IDLE_POLL_COUNT = 6;
+/** As a fraction of the picture. The official app sends no smaller box. */
+const MINIMUM_BOX_SIDE = 0.09;
 
 /** Starts and ends the camera's subject tracking, and follows its state by polling. */
 export class SubjectTracker {
@@ -24,7 +26,12 @@ export class SubjectTracker {
     });
   }
 
-  startTracking(box: PictureBox): void {
+  startTracking(drawnBox: PictureBox): void {
+    const box = {
+      ...drawnBox,
+      width: Math.max(drawnBox.width, MINIMUM_BOX_SIDE),
+      height: Math.max(drawnBox.height, MINIMUM_BOX_SIDE),
+    };
     this.stopPolling();
     this.abortController = new AbortController();
     this.mayBeTracking = true;

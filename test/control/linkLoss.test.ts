@@ -27,7 +27,7 @@ it.each([
   [
     'a timed move',
     control => startRecall(control, {pan: 90}, 8000),
-    control => control.cancelRecall(),
+    control => control.stopMotion(),
   ],
   [
     'tracking',

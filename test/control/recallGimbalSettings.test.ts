@@ -62,7 +62,7 @@ it.each([0, 5, 15, 100])(
     startRecall(control, {pan: 40});
     await advanceTime(delayMs);
 
-    control.cancelRecall();
+    control.stopMotion();
     await advanceTime(1000);
 
     expect(camera.getPose().pan).toBe(0);
@@ -91,7 +91,7 @@ it('restores the settings on disconnect right after a restore was lost in an out
   startRecall(control, {pan: 40}, 4000);
   await advanceTime(500);
   transports.conditions.isOutage = true;
-  control.cancelRecall();
+  control.stopMotion();
   await advanceTime(500);
   transports.conditions.isOutage = false;
 

@@ -97,3 +97,13 @@ it('shows no box for the pushes that a Pocket 3 sends with tracking off', async 
 
   expect(control.getState().trackingBox).toBeNull();
 });
+
+it('widens a box that is too narrow for the camera', async () => {
+  const {control, commands} = await setUpControl();
+
+  control.startTracking({...SUBJECT_BOX, width: 0.02, height: 0.5});
+
+  expect(commands).toMatchObject([
+    {box: {width: expect.closeTo(0.09), height: 0.5}},
+  ]);
+});
