@@ -16,7 +16,7 @@ export interface TimedMove {
   durationMs: number;
 }
 
-export type GimbalCommand =
+type GimbalCommand =
   /** Deflections in -1…1. A centred stick is `stopGimbal`. */
   | {name: 'moveStick'; pan: number; tilt: number}
   | {name: 'stopGimbal' | 'interruptMove' | 'recenterGimbal' | 'flipGimbal'}
@@ -26,7 +26,7 @@ export type GimbalCommand =
   | {name: 'setTiltLock'; isLocked: boolean}
   | {name: 'readGimbalSettings'};
 
-export type CameraCommand =
+type CameraCommand =
   | {name: 'setZoom'; zoom: number}
   /** The change of ln(zoom) per second; negative zooms out. */
   | {name: 'setZoomRate'; rate: number}
@@ -52,7 +52,7 @@ export type CameraCommand =
   /** `01/01`, of the official app's live view sequence for the Pocket 3. */
   | {name: 'switchView'; isStart: boolean};
 
-export type LinkCommand =
+type LinkCommand =
   | {name: 'wakeCamera' | 'keepAlive' | 'acknowledgeApproval'}
   | {name: 'requestPairing'; identifier: string; token: string}
   | {name: 'startAccessPoint' | 'readSsid' | 'readPassword'}

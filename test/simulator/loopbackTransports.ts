@@ -58,7 +58,7 @@ const NODE_SOCKETS: SocketFactory = {
   },
 };
 
-export interface LoopbackTransports extends OsmoTransports {
+interface LoopbackTransports extends OsmoTransports {
   /** Datagram conditions apply to what the camera sends. */
   conditions: PhoneConditions;
   /** Powers the camera off and stops its servers. Disconnect the client first. */

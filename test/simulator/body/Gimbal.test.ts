@@ -81,6 +81,15 @@ describe('timed move', () => {
     expect(camera.gimbal.endStopHitCount).toBe(1);
   });
 
+  it('refers native pitch to gravity when the handle is tilted', () => {
+    const {camera, client} = connectOverUdp({faults: {handleTiltDegrees: 30}});
+
+    client.send(encodeTimedMove(0));
+    jest.advanceTimersByTime(1000);
+
+    expect(camera.getPose().tilt).toBeCloseTo(30);
+  });
+
   it('takes the shorter arc and stalls at the dead zone', () => {
     const {camera, client} = connectOverUdp();
     camera.setPose({pan: 220});

@@ -7,7 +7,7 @@ export const SCENE_KELVIN = 4300;
 /** ISO × seconds for a correct exposure of the studio: ISO 400 at 1/50. */
 const METERED_EXPOSURE = 8;
 
-export interface AppliedExposure {
+interface AppliedExposure {
   iso: number;
   shutter: string;
   /** The brightness of the picture relative to a correct exposure. */

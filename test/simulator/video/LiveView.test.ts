@@ -148,6 +148,15 @@ describe('stalls', () => {
     expect(client.measureRate('video')).toBe(0);
   });
 
+  it('can pause video after a setting command', () => {
+    const {client} = startStreaming({faults: {videoPauseAfterCommandMs: 1001}});
+
+    client.send(REQUESTS.setEvToOne);
+
+    expect(client.measureRate('video')).toBe(0);
+    expect(client.measureRate('video')).toBe(25);
+  });
+
   it('stops video after 15 s of a centred stick', () => {
     const {client} = startStreaming();
     setInterval(() => client.send(REQUESTS.registerPresence), 1000);
