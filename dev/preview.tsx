@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 
+import {copyImageAssets} from './copyImageAssets';
 import {DesktopPreview} from './desktop/DesktopPreview';
 import {parsePreviewOptions} from './previewOptions';
 import {startPreview} from './startPreview';
@@ -13,6 +14,7 @@ async function renderPage(container: Element): Promise<void> {
   if (window.matchMedia(DESKTOP_QUERY).matches && !isFrameOff) {
     createRoot(container).render(<DesktopPreview />);
   } else {
+    copyImageAssets();
     await startPreview(options, container);
   }
 }
