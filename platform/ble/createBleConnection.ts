@@ -6,12 +6,22 @@ import {throwLinkError} from './bleErrors';
 
 const ATT_HEADER_LENGTH = 3;
 
+type WriteMethod =
+  | 'writeCharacteristicWithResponseForService'
+  | 'writeCharacteristicWithoutResponseForService';
+
 export function decodeBase64(text: string): Uint8Array {
   return new Uint8Array(Buffer.from(text, 'base64'));
 }
 
-function encodeBase64(bytes: Uint8Array): string {
-  return Buffer.from(bytes).toString('base64');
+function createWriter(
+  device: Device,
+  method: WriteMethod,
+): BleConnection['writeWithResponse'] {
+  return async ({serviceUuid, uuid}, value) => {
+    const base64 = Buffer.from(value).toString('base64');
+    await device[method](serviceUuid, uuid, base64).catch(throwLinkError);
+  };
 }
 
 /** `device` is connected and its services are discovered. */
@@ -45,25 +55,14 @@ export function createBleConnection(
       );
     },
 
-    async writeWithResponse({serviceUuid, uuid}, value): Promise<void> {
-      await device
-        .writeCharacteristicWithResponseForService(
-          serviceUuid,
-          uuid,
-          encodeBase64(value),
-        )
-        .catch(throwLinkError);
-    },
-
-    async writeWithoutResponse({serviceUuid, uuid}, value): Promise<void> {
-      await device
-        .writeCharacteristicWithoutResponseForService(
-          serviceUuid,
-          uuid,
-          encodeBase64(value),
-        )
-        .catch(throwLinkError);
-    },
+    writeWithResponse: createWriter(
+      device,
+      'writeCharacteristicWithResponseForService',
+    ),
+    writeWithoutResponse: createWriter(
+      device,
+      'writeCharacteristicWithoutResponseForService',
+    ),
 
     close(): void {
       // The library cancels by device id, so a second cancel could end a newer connection.
