@@ -1,5 +1,12 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
+/** Metro imports AssetRegistry for each required image, and react-native-web has its own. */
+const WEB_MODULES = {
+  'react-native': 'react-native-web',
+  'react-native/Libraries/Image/AssetRegistry':
+    'react-native-web/dist/modules/AssetRegistry',
+};
+
 /** Adds the `web` platform, which only the browser preview in dev/ requests. */
 const resolveRequest = (context, moduleName, platform) => {
   if (platform !== 'web') {
@@ -11,7 +18,7 @@ const resolveRequest = (context, moduleName, platform) => {
       preferNativePlatform: false,
       mainFields: ['browser', 'module', 'main'],
     },
-    moduleName === 'react-native' ? 'react-native-web' : moduleName,
+    WEB_MODULES[moduleName] ?? moduleName,
     platform,
   );
 };

@@ -1,6 +1,5 @@
 import {createRoot} from 'react-dom/client';
 
-import {copyImageAssets} from './copyImageAssets';
 import {DesktopPreview} from './desktop/DesktopPreview';
 import {parsePreviewOptions} from './previewOptions';
 import {startPreview} from './startPreview';
@@ -14,7 +13,6 @@ async function renderPage(container: Element): Promise<void> {
   if (window.matchMedia(DESKTOP_QUERY).matches && !isFrameOff) {
     createRoot(container).render(<DesktopPreview />);
   } else {
-    copyImageAssets();
     await startPreview(options, container);
   }
 }
