@@ -1,5 +1,5 @@
 import type {RootName} from '../services/Navigator';
-import {selectConnection} from './connection';
+import {selectHasConnected} from './connection';
 import type {RootState} from './rootReducer';
 import {selectSettings} from './settings';
 
@@ -8,10 +8,5 @@ export function selectLaunchRoot(state: RootState): RootName {
   if (!selectSettings(state).onboardingDone) {
     return 'Onboarding';
   }
-  const {status, controlOnlyCause} = selectConnection(state);
-  const hasCamera =
-    status === 'streaming' ||
-    status === 'reconnecting' ||
-    controlOnlyCause !== null;
-  return hasCamera ? 'Tabs' : 'Connect';
+  return selectHasConnected(state) ? 'Tabs' : 'Connect';
 }
