@@ -13,6 +13,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',
     './test/support/mockNativeLibraries.js',
+    './test/support/filterLibraryNotices.js',
   ],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@shopify/react-native-skia|uilib-native|wix-react-native|@ant-design|@reduxjs|immer|react-redux|nanoevents))',
