@@ -33,7 +33,7 @@ export const CONNECTION_ERROR_MESSAGES: Record<
   },
   cameraBusy: {
     title: 'Camera busy — close the official app and retry',
-    hint: 'Check that the camera is on, and look for a request on its screen.',
+    hint: 'Check that it is on, and look for a request on its screen.',
   },
   approvalTimeout: {
     title: 'Approve on the camera, then retry',

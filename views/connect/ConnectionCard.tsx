@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {
   ConnectionError,
@@ -17,6 +17,9 @@ import {messages} from './messages';
 import {SignalBars} from './SignalBars';
 import {StepProgress} from './StepProgress';
 
+/** In a shorter window, an error replaces the progress so that Retry needs no scrolling. */
+const FULL_CARD_WINDOW_HEIGHT = 420;
+
 interface ConnectionCardProps {
   camera: CameraIdentity;
   /** Unknown for a saved camera that was tapped without a scan. */
@@ -33,6 +36,7 @@ export const ConnectionCard: FC<ConnectionCardProps> = ({
   error,
 }) => {
   const {connection} = useServices();
+  const isWindowShort = useWindowDimensions().height < FULL_CARD_WINDOW_HEIGHT;
   const hasFailed = error !== null;
   // No step is in progress between the first frame and the change of screen.
   const shownStep = step ?? 'video';
@@ -46,7 +50,9 @@ export const ConnectionCard: FC<ConnectionCardProps> = ({
         accessory={rssiDbm !== undefined && <SignalBars rssiDbm={rssiDbm} />}
       />
       <View style={styles.body}>
-        <StepProgress step={shownStep} hasFailed={hasFailed} />
+        {!(hasFailed && isWindowShort) && (
+          <StepProgress step={shownStep} hasFailed={hasFailed} />
+        )}
         <View aria-live="polite" style={styles.text}>
           <AppText
             role={hasFailed ? 'alert' : undefined}

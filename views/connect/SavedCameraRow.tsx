@@ -15,6 +15,7 @@ const FORGET_ACTION = {name: 'forget', label: messages.forget};
 
 interface SavedCameraRowProps {
   profile: CameraProfile;
+  isDisabled: boolean;
   onPress: () => void;
   onForget: () => void;
 }
@@ -22,6 +23,7 @@ interface SavedCameraRowProps {
 /** A tap connects, and a swipe to the left reveals Forget. A tap on the open row closes it. */
 export const SavedCameraRow: FC<SavedCameraRowProps> = ({
   profile,
+  isDisabled,
   onPress,
   onForget,
 }) => {
@@ -33,7 +35,7 @@ export const SavedCameraRow: FC<SavedCameraRowProps> = ({
       onPress={onForget}
       style={styles.forgetButton}>
       <Icon name="delete" color="onDanger" />
-      <AppText variant="strong" color="onDanger" maxFontSizeMultiplier={1.3}>
+      <AppText variant="label" color="onDanger" maxFontSizeMultiplier={1.3}>
         {messages.forget}
       </AppText>
     </Touchable>
@@ -47,6 +49,7 @@ export const SavedCameraRow: FC<SavedCameraRowProps> = ({
       childrenContainerStyle={styles.row}>
       <Touchable
         aria-hidden={isOpen}
+        disabled={isDisabled}
         accessibilityActions={[FORGET_ACTION]}
         onAccessibilityAction={({nativeEvent}) => {
           if (nativeEvent.actionName === FORGET_ACTION.name) {
@@ -67,7 +70,8 @@ export const SavedCameraRow: FC<SavedCameraRowProps> = ({
 const styles = StyleSheet.create({
   row: {backgroundColor: colors.surface},
   forgetButton: {
-    width: 84,
+    // As wide as the space before the name, which therefore stays readable.
+    width: 68,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

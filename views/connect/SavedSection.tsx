@@ -5,6 +5,7 @@ import {ListCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Section} from '../../components/Section';
 import {forgetCamera, selectCameraProfiles} from '../../store/cameraProfiles';
+import {selectIsBluetoothBlocked} from '../../store/discovery';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {messages} from './messages';
 import {SavedCameraRow} from './SavedCameraRow';
@@ -15,6 +16,7 @@ interface SavedSectionProps {
 
 export const SavedSection: FC<SavedSectionProps> = ({onSelectCamera}) => {
   const profiles = useAppSelector(selectCameraProfiles);
+  const isBluetoothBlocked = useAppSelector(selectIsBluetoothBlocked);
   const dispatch = useAppDispatch();
   return (
     <Section title={messages.saved}>
@@ -26,6 +28,7 @@ export const SavedSection: FC<SavedSectionProps> = ({onSelectCamera}) => {
           <SavedCameraRow
             key={profile.id}
             profile={profile}
+            isDisabled={isBluetoothBlocked}
             onPress={() => onSelectCamera(profile)}
             onForget={() => dispatch(forgetCamera(profile.id))}
           />

@@ -25,15 +25,15 @@ export const messages = {
   formatForgetLabel: (name: string): string => `Forget ${name}`,
   readyToScan: {
     title: 'Find your camera',
-    description: 'Tap Scan to look for a Pocket 4 Pro, Pocket 4 or Pocket 3.',
+    description: 'Tap Scan to look for it nearby.',
   },
   permissionNeeded: {
     title: 'Find your camera',
-    description: 'Tap Scan, then allow Bluetooth when your phone asks.',
+    description: 'Tap Scan, then allow Bluetooth.',
   },
   scanning: {
     title: 'Looking for cameras…',
-    description: 'They appear here as soon as they are in range.',
+    description: 'They appear here when in range.',
   },
   nothingSaved: {
     title: 'No saved cameras yet',
@@ -71,7 +71,7 @@ export const messages = {
   location: {
     title: 'Allow location for Wi-Fi',
     description:
-      'Android only lets an app join the camera’s Wi-Fi with precise location access. Panbar never reads or stores where you are. Without it there is no picture.',
+      'The picture comes over the camera’s own network, and Android only lets apps with precise location access join it. Panbar never reads where you are.',
     confirmLabel: 'Continue',
     cancelLabel: 'Not now',
   },
