@@ -11,6 +11,7 @@ import {
   EV_BUTTON_SIZE,
   GAP,
   READOUT_HEIGHT,
+  SMALL_GAP,
   WIDE_PICTURE,
 } from './metrics';
 import {computeOverlayLayout} from './overlayLayout';
@@ -47,7 +48,7 @@ function computeControls(
   };
 }
 
-/** The top right corner of `area`: above the arc, and beside the EV button if that is in the way. */
+/** The top right corner of `area`: above the arc, and beside the EV controls if they are in the way. */
 function computeVectorscopeCorner(
   area: Rect,
   picture: Rect,
@@ -58,7 +59,7 @@ function computeVectorscopeCorner(
     arc.storeButtons.C.y - area.y,
   );
   const isAboveEvButton = area.y + size + GAP <= evButton.y;
-  const right = isAboveEvButton ? getRight(area) : evButton.x - GAP;
+  const right = isAboveEvButton ? getRight(area) : arc.evPanel.x - SMALL_GAP;
   return {x: right - size, y: area.y, width: size, height: size};
 }
 

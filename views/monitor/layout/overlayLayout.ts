@@ -17,6 +17,12 @@ interface OverlaySpace {
   vectorscopeCorner?: Rect;
 }
 
+export function excludeBannerRow(area: Rect, bannerHeight: number): Rect {
+  return bannerHeight > 0
+    ? moveEdges(area, {top: area.y + bannerHeight + SMALL_GAP})
+    : area;
+}
+
 /**
  * Divides an area into rows: from the top, banner, scopes, toast and legend. The toast's row is
  * always reserved, so that nothing moves when one appears.
@@ -30,8 +36,7 @@ export function computeOverlayLayout(
   const legend = moveEdges(area, {top: getBottom(area) - LEGEND_SIZE.height});
   const toastBottom = hasLegend ? legend.y - SMALL_GAP : getBottom(area);
   const toast = {...area, y: toastBottom - TOAST_HEIGHT, height: TOAST_HEIGHT};
-  const scopeArea = moveEdges(area, {
-    top: bannerHeight > 0 ? getBottom(banner) + SMALL_GAP : area.y,
+  const scopeArea = moveEdges(excludeBannerRow(area, bannerHeight), {
     bottom: toast.y - SMALL_GAP,
   });
   const {scopes, badges} = computeCornerScopes(

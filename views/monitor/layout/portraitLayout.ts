@@ -89,7 +89,7 @@ export function computePortraitLayout(input: LayoutInput): MonitorLayout {
     topBar: computeTopBarLayout(input),
     controls: computeControls(readoutRow, arc),
     overlays: isWide
-      ? computePortraitOverlays({picture: liveView, dock: freeArea, arc}, input)
+      ? computePortraitOverlays({picture: liveView, dock: freeArea}, input)
       : computeOverlayLayout({area: freeArea, picture: liveView}, input),
   };
 }

@@ -1,10 +1,10 @@
 import type {Rect} from '../../../helpers/geometry';
 import {MINIMUM_TOUCH_SIZE} from '../../../helpers/theme';
 import {GAP, SMALL_GAP, TOAST_HEIGHT} from './metrics';
-import {computeOverlayLayout} from './overlayLayout';
-import {getBottom, insetRect, moveEdges} from './rects';
+import {computeOverlayLayout, excludeBannerRow} from './overlayLayout';
+import {insetRect} from './rects';
 import {computeDockedScopes} from './scopeLayout';
-import type {ArcLayout, LayoutInput, OverlayLayout} from './types';
+import type {LayoutInput, OverlayLayout} from './types';
 
 /** Holds the tallest banner and the toast. */
 const MINIMUM_DOCK_HEIGHT = MINIMUM_TOUCH_SIZE + SMALL_GAP + TOAST_HEIGHT;
@@ -13,12 +13,11 @@ interface PortraitSpace {
   picture: Rect;
   /** The free area between the readouts and the rocker. */
   dock: Rect;
-  arc: ArcLayout;
 }
 
 /** Keeps a wide picture as clear as the height of the dock allows. */
 export function computePortraitOverlays(
-  {picture, dock, arc}: PortraitSpace,
+  {picture, dock}: PortraitSpace,
   input: LayoutInput,
 ): OverlayLayout {
   const space = {area: insetRect(picture, GAP, SMALL_GAP), picture};
@@ -32,15 +31,7 @@ export function computePortraitOverlays(
     hasScopes: false,
   });
   const banner = {...dock, height: input.bannerHeight};
-  // A banner pushes the scopes down beside the rocker.
-  const scopeArea =
-    input.bannerHeight > 0
-      ? moveEdges(dock, {
-          top: getBottom(banner) + GAP,
-          right: arc.evPanel.x - GAP,
-          bottom: arc.storeButtons.C.y - SMALL_GAP,
-        })
-      : dock;
+  const scopeArea = excludeBannerRow(dock, input.bannerHeight);
   const dockedToast = {
     ...dock,
     y: dock.y + MINIMUM_DOCK_HEIGHT - TOAST_HEIGHT,

@@ -6,7 +6,7 @@ import type {Point, Rect} from '../../../helpers/geometry';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppDispatch} from '../../../store/hooks';
 import {toggleFocusCheck} from '../../../store/monitorThunks';
-import {createSquare, insetRect} from '../layout/rects';
+import {createSquare} from '../layout/rects';
 import type {TouchHandlers} from '../touch/FingerTracker';
 import {useLatestRef} from '../useLatestRef';
 import {useTimeout} from '../useTimeout';
@@ -20,7 +20,6 @@ import {
 
 /** Large enough to show around a fingertip. */
 const HOLD_MARKER_SIZE = 72;
-const MINIMUM_BOX_SIZE = 32;
 const RETICLE_DURATION_MS = 2000;
 
 export interface GestureMarks {
@@ -30,15 +29,6 @@ export interface GestureMarks {
   lockPoint: PicturePoint;
   /** Under the finger during a hold, in view points. */
   holdRect: SharedValue<Rect | null>;
-}
-
-/** A straight drag spans no area, and the camera needs one. */
-function growToMinimumSize(box: Rect): Rect {
-  return insetRect(
-    box,
-    Math.min(0, (box.width - MINIMUM_BOX_SIZE) / 2),
-    Math.min(0, (box.height - MINIMUM_BOX_SIZE) / 2),
-  );
 }
 
 /** Turns the live view's gestures into camera operations, through the current transform. */
@@ -73,11 +63,9 @@ export function useLiveViewGestures(
         setLockPoint(mapPoint(point));
         control.lockAeAf(mapPoint(point));
       },
-      onBoxChange: box => holdRect.set(growToMinimumSize(box)),
+      onBoxChange: box => holdRect.set(box),
       onBoxRelease: box =>
-        control.startTracking(
-          mapToPictureBox(transformRef.current, growToMinimumSize(box)),
-        ),
+        control.startTracking(mapToPictureBox(transformRef.current, box)),
       onHoldEnd: () => holdRect.set(null),
     });
   });

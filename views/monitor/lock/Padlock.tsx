@@ -36,7 +36,6 @@ export const Padlock: FC<{rect: Rect}> = ({rect}) => {
   const lock = (): void => {
     haptics.playEffect('impact');
     dispatch(setTouchLocked(true));
-    showUnlockHint();
   };
   const unlock = (): void => {
     haptics.playEffect('success');

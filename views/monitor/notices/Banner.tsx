@@ -32,7 +32,7 @@ export const Banner: FC<BannerProps> = ({
   const {backgroundColor, color} = TONES[tone];
   return (
     <View aria-live="polite" style={[styles.banner, {backgroundColor}, style]}>
-      <Icon name={icon} size={15} color={color} />
+      <Icon name={icon} size={14} color={color} />
       <ControlText
         aria-label={label}
         color={color}
@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 10,
+    paddingLeft: 8,
+    paddingRight: 10,
     borderRadius: radii.button,
   },
   text: {flexGrow: 1, flexShrink: 1, fontSize: 12, lineHeight: 15},

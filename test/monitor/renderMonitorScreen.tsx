@@ -1,0 +1,34 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
+
+import {AppProviders} from '../../components/AppProviders';
+import {Monitor} from '../../views/monitor/Monitor';
+import {recordCommands} from '../simulator/recordCommands';
+import {launchConnectedStore} from '../support/launchStore';
+import {PORTRAIT, pressElement, setWindowSize} from '../support/renderApp';
+
+export const getButton = (name: string) => screen.getByRole('button', {name});
+export const pressButton = (name: string) => pressElement(getButton(name));
+
+/** Renders Monitor alone, which is quicker than the whole app, over the real store and link. */
+export async function renderMonitorScreen({
+  windowSize = PORTRAIT,
+  launch = launchConnectedStore,
+  ...options
+} = {}) {
+  setWindowSize(windowSize);
+  const app = await launch(options);
+  const onRender = jest.fn();
+  render(
+    <AppProviders store={app.store} services={app.services}>
+      <Profiler id="Monitor" onRender={onRender}>
+        <Monitor />
+      </Profiler>
+    </AppProviders>,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  const commands = recordCommands(app.camera);
+  const getCommands = (name: string) =>
+    commands.filter(command => command.name === name);
+  return {...app, commands, getCommands, onRender};
+}
