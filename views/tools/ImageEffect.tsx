@@ -1,4 +1,5 @@
 import {
+  Blend,
   ColorShader,
   FilterMode,
   ImageShader,
@@ -27,10 +28,10 @@ export const ImageEffect: FC<ImageEffectProps> = ({
   image,
   imageRect,
 }) => (
-  <>
-    {/* ImageShader declares nothing for a null image. Shader then takes this as its input. */}
-    <ColorShader color="transparent" />
-    <Shader source={source} uniforms={uniforms}>
+  <Shader source={source} uniforms={uniforms}>
+    {/* ImageShader declares nothing for a null image. The blend then yields a transparent input. */}
+    <Blend mode="srcOver">
+      <ColorShader color="transparent" />
       <ImageShader
         image={image}
         rect={imageRect}
@@ -39,6 +40,6 @@ export const ImageEffect: FC<ImageEffectProps> = ({
         ty="clamp"
         sampling={{filter: FilterMode.Linear}}
       />
-    </Shader>
-  </>
+    </Blend>
+  </Shader>
 );
