@@ -45,23 +45,6 @@ describe('setKeepAwake', () => {
 
     expect(calls).toEqual(expected);
   });
-
-  it.each([
-    [true, ['activateKeepAwake']],
-    [false, []],
-  ])(
-    'with %s calls %j when a recreated activity resumes',
-    (isEnabled, expected) => {
-      new SystemDisplay().setKeepAwake(isEnabled);
-      const [, emitAppState] = AppState.addEventListener.mock.lastCall;
-      const calls = recordLibraryCalls();
-
-      emitAppState('background');
-      emitAppState('active');
-
-      expect(calls).toEqual(expected);
-    },
-  );
 });
 
 describe('setOrientationLock', () => {
@@ -86,6 +69,34 @@ describe('setOrientationLock', () => {
       const calls = recordLibraryCalls();
 
       new SystemDisplay().setOrientationLock(lock);
+
+      expect(calls).toEqual(expected);
+    },
+  );
+});
+
+describe('when the app becomes active', () => {
+  it.each([
+    ['Android 12', true, 'portrait', ['activateKeepAwake', 'lockToPortrait']],
+    [
+      'Android 12',
+      false,
+      'auto',
+      ['deactivateKeepAwake', 'unlockAllOrientations'],
+    ],
+    ['iOS', true, 'portrait', []],
+  ])(
+    'on %s with keep-awake %s and the lock %s, calls %j',
+    (platform, isKeepAwakeEnabled, lock, expected) => {
+      setPlatform(platform);
+      const display = new SystemDisplay();
+      display.setKeepAwake(isKeepAwakeEnabled);
+      display.setOrientationLock(lock);
+      const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+      const calls = recordLibraryCalls();
+
+      emitAppState('background');
+      emitAppState('active');
 
       expect(calls).toEqual(expected);
     },

@@ -18,12 +18,14 @@ function lockToLandscape(): void {
 
 export class SystemDisplay implements Display {
   private isKeepAwakeEnabled = false;
+  private orientation: OrientationLock = 'auto';
 
   constructor() {
-    // Android stores the flag on the activity's window, so a recreated activity has lost it.
+    // Android stores both settings on the activity, so a new activity has neither.
     AppState.addEventListener('change', state => {
-      if (state === 'active' && this.isKeepAwakeEnabled) {
-        activateKeepAwake();
+      if (state === 'active' && Platform.OS === 'android') {
+        this.setKeepAwake(this.isKeepAwakeEnabled);
+        this.setOrientationLock(this.orientation);
       }
     });
   }
@@ -38,6 +40,7 @@ export class SystemDisplay implements Display {
   }
 
   setOrientationLock(orientation: OrientationLock): void {
+    this.orientation = orientation;
     switch (orientation) {
       case 'auto':
         return Orientation.unlockAllOrientations();
