@@ -108,6 +108,8 @@ export interface CameraControl {
   captureShot(): Promise<Shot | null>;
   /** Cancels an earlier recall. */
   recallShot(shot: Shot, options: RecallOptions): Promise<RecallResult>;
+  /** Sends the first stops in the calling tick. Tracking continues. */
+  cancelRecall(): void;
   /**
    * Before a disconnect, in the calling tick: stops motion and restores the camera's modes.
    * Only the stop repeats follow, for 250 ms.

@@ -164,6 +164,10 @@ export class CameraController implements CameraControl {
     return this.recall.recallShot(shot, options);
   }
 
+  cancelRecall(): void {
+    this.recall.cancelRecall();
+  }
+
   releaseCamera(): void {
     this.stopMotion();
     this.recall.discardGimbalSettings();

@@ -8,7 +8,7 @@ import {createNoticeToast} from './controlMessages';
 
 export function bindControl(
   store: AppStore,
-  {control}: Pick<Services, 'control'>,
+  {control, lifecycle}: Pick<Services, 'control' | 'lifecycle'>,
 ): void {
   store.dispatch(setCameraState(control.getState()));
   control.events.on('state', state => store.dispatch(setCameraState(state)));
@@ -18,4 +18,10 @@ export function bindControl(
   observeState(store, selectSettings, settings =>
     control.setManualInputSettings(settings),
   );
+  // Android pauses timers under a system dialog, so a recall would leave the stick deflected.
+  lifecycle.subscribeToVisibility(visibility => {
+    if (visibility === 'inactive') {
+      control.cancelRecall();
+    }
+  });
 }
