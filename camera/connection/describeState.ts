@@ -10,7 +10,7 @@ export function describeState(state: ConnectionState): string {
       return 'Scanning';
     case 'pairing':
     case 'wifi':
-      return `Connecting to ${state.camera?.model}: ${state.step} step`;
+      return `Connecting: ${state.step} (${state.camera?.model})`;
     case 'controlOnly':
       return `Control only: ${state.controlOnlyCause}${
         state.isControlAvailable ? '' : ', BLE commands unanswered'

@@ -74,7 +74,14 @@ export const Onboarding: FC = () =>
   );
 
 const styles = StyleSheet.create({
-  columns: {flex: 1, flexDirection: 'row', gap: 24},
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 800,
+    gap: 24,
+  },
   welcomeColumn: {flex: 2},
   noticeColumn: {flex: 3},
   columnContent: {
