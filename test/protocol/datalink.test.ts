@@ -101,6 +101,18 @@ describe('opening', () => {
     expect(await settlePromise(fixture.link.setEv(1))).toBe('accepted');
   });
 
+  it('starts the video when TCP failed in an outage that ended before the handshake', async () => {
+    const {link, transports, decoder, signal} = await createJoinedLink();
+    transports.conditions.isOutage = true;
+    link.openDatalink(signal);
+    await advanceTime(1500);
+
+    transports.conditions.isOutage = false;
+    await advanceTime(1500);
+
+    expect(await countDecodedPictures(decoder, 1000)).toBe(25);
+  });
+
   it('replaces an open datalink', async () => {
     const {link, transports, signal} = await createStreamingLink();
 

@@ -33,6 +33,7 @@ export class Datalink {
   private readonly tcp: TcpAnnouncement;
   private channel: UdpChannel | null = null;
   private isRegistered = false;
+  private pairingId = '';
   /** Aborts when the datalink closes. */
   private lifetime = new AbortController();
 
@@ -50,12 +51,12 @@ export class Datalink {
   /** Leaves nothing open when it rejects. */
   async open(pairingId: string, signal: AbortSignal): Promise<void> {
     this.close();
+    this.pairingId = pairingId;
     const {signal: closeSignal} = this.lifetime;
     try {
-      await runCancellableTask(
-        taskSignal => this.connectOrThrow(pairingId, taskSignal),
-        {signals: [signal, closeSignal]},
-      );
+      await runCancellableTask(taskSignal => this.connectOrThrow(taskSignal), {
+        signals: [signal, closeSignal],
+      });
     } catch (error) {
       if (!closeSignal.aborted) {
         this.close();
@@ -93,14 +94,12 @@ export class Datalink {
     this.tcp.close();
   }
 
-  private async connectOrThrow(
-    pairingId: string,
-    signal: AbortSignal,
-  ): Promise<void> {
+  private async connectOrThrow(signal: AbortSignal): Promise<void> {
     const attemptConnection = async (
       attemptSignal: AbortSignal,
     ): Promise<AttemptResult> => {
-      if (!(await this.tcp.open(pairingId, attemptSignal))) {
+      await this.tcp.open(this.pairingId, attemptSignal);
+      if (!this.tcp.isOpen()) {
         this.linkEvents.emit('log', 'TCP connection failed; trying UDP');
       }
       return this.attemptHandshake(attemptSignal);
@@ -193,7 +192,20 @@ export class Datalink {
     this.linkEvents.emit('trafficResumed');
     await waitForDelay(DELAY_AFTER_REGISTRATION_MS, signal);
     throwIfAborted(signal);
+    if (!this.tcp.isOpen()) {
+      this.retryTcp(channel).catch(ignoreAbortError);
+    }
     this.events.emit('ready');
+  }
+
+  /** TCP can fail in an outage that ends before UDP is tried. Video needs TCP first, then a handshake. */
+  private async retryTcp(channel: UdpChannel): Promise<void> {
+    const controller = new AbortController();
+    channel.events.on('close', () => controller.abort());
+    await this.tcp.open(this.pairingId, controller.signal);
+    if (this.tcp.isOpen() && channel === this.channel) {
+      this.repeatHandshake();
+    }
   }
 
   private closeChannel(): void {

@@ -18,8 +18,8 @@ export class TcpAnnouncement {
     private readonly address: CameraAddress,
   ) {}
 
-  /** Does nothing while the connection is open. Resolves with false when every attempt failed. */
-  async open(pairingId: string, signal: AbortSignal): Promise<boolean> {
+  /** Does nothing while the connection is open. Also resolves when every attempt failed. */
+  async open(pairingId: string, signal: AbortSignal): Promise<void> {
     for (let attempt = 1; !this.socket && attempt <= ATTEMPT_COUNT; attempt++) {
       const socket = await waitForPromise(this.connectSocket(signal), signal);
       if (socket && !signal.aborted) {
@@ -29,6 +29,9 @@ export class TcpAnnouncement {
         await waitForDelay(RETRY_DELAY_MS, signal);
       }
     }
+  }
+
+  isOpen(): boolean {
     return this.socket !== null;
   }
 
