@@ -223,6 +223,18 @@ describe('extras', () => {
     });
   });
 
+  it('recalls automatic ISO in Manual as automatic', async () => {
+    const {store, camera} = await storeAndChange(
+      {...MANUAL_SETTINGS, iso: 'auto'},
+      MANUAL_SETTINGS,
+    );
+
+    await completeRecall(store, 'A');
+    await waitForTelemetry();
+
+    expect(camera.settings.iso).toBe('auto');
+  });
+
   it('does not write a stored white balance whose toggle is now off', async () => {
     const {store, camera} = await storeAndChange(
       MANUAL_SETTINGS,

@@ -1,5 +1,6 @@
 import type {
   ExposureMode,
+  IsoSetting,
   PicturePoint,
   Pose,
   WhiteBalanceMode,
@@ -9,7 +10,8 @@ import type {
 export interface Shot extends Pose {
   exposureMode: ExposureMode | null;
   ev: number | null;
-  iso: number | null;
+  /** `auto` is automatic ISO in manual exposure. */
+  iso: IsoSetting | null;
   shutter: string | null;
   whiteBalanceMode: WhiteBalanceMode | null;
   whiteBalanceK: number | null;

@@ -20,7 +20,7 @@ function readShot(state: CameraState, zoom: number | null): Shot | null {
     zoom,
     exposureMode,
     ev: state.ev,
-    iso: isManual && typeof isoSetting === 'number' ? isoSetting : state.iso,
+    iso: isManual ? isoSetting ?? state.iso : state.iso,
     shutter: isManual ? state.shutterSetting ?? state.shutter : state.shutter,
     whiteBalanceMode: state.whiteBalanceMode,
     whiteBalanceK: state.whiteBalanceK,

@@ -46,6 +46,8 @@ it.each([
   ['thumbnail', 42, null],
   ['thumbnail', 'file:///thumbnail.jpg', null],
   ['shutter', 'fast', null],
+  ['iso', 'high', null],
+  ['iso', 'auto', 'auto'],
   ['afPoint', {x: 2, y: 0.5}, null],
   ['label', 'Thirteen long', 'Shot A'],
 ])(
@@ -57,7 +59,7 @@ it.each([
 
     expect(state.presets.A).toMatchObject({
       pan: -17.5,
-      iso: 800,
+      zoom: 2,
       [field]: expectedValue,
     });
   },

@@ -2,6 +2,7 @@ import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import {
   boolean,
+  lazy,
   number,
   type NumberSchema,
   object,
@@ -9,12 +10,7 @@ import {
   string,
 } from 'yup';
 
-import {
-  CAMERA_MODELS,
-  EV_RANGE,
-  WHITE_BALANCE_RANGE,
-  ZOOM_RANGE,
-} from '../../camera/types';
+import {CAMERA_MODELS, EV_RANGE, ZOOM_RANGE} from '../../camera/types';
 import type {Range} from '../../helpers/math';
 import type {CameraProfile} from '../cameraProfiles';
 import type {Installation} from '../installation';
@@ -29,6 +25,7 @@ const createRangeSchema = ({minimum, maximum}: Range): NumberSchema<number> =>
   number().defined().min(minimum).max(maximum);
 
 const flagSchema = boolean().defined();
+const positiveIntegerSchema = number().defined().integer().positive();
 const coordinateSchema = createRangeSchema({minimum: 0, maximum: 1});
 const timestampSchema = string()
   .required()
@@ -49,7 +46,13 @@ export const presetSchema: ObjectSchema<Preset> = object({
     .oneOf(['auto', 'manual'] as const)
     .nullable(),
   ev: createRangeSchema(EV_RANGE).nullable(),
-  iso: number().defined().integer().positive().nullable(),
+  iso: lazy(iso =>
+    typeof iso === 'string'
+      ? string()
+          .defined()
+          .oneOf(['auto'] as const)
+      : positiveIntegerSchema.nullable(),
+  ),
   shutter: string()
     .defined()
     .matches(/^(1\/)?\d+(\.\d+)?$/)
@@ -58,7 +61,8 @@ export const presetSchema: ObjectSchema<Preset> = object({
     .defined()
     .oneOf(['auto', 'custom'] as const)
     .nullable(),
-  whiteBalanceK: createRangeSchema(WHITE_BALANCE_RANGE).nullable(),
+  // Automatic white balance can report a temperature outside the range that can be set.
+  whiteBalanceK: positiveIntegerSchema.nullable(),
   afPoint: object({x: coordinateSchema, y: coordinateSchema})
     .defined()
     .nullable(),

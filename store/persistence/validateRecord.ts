@@ -1,4 +1,4 @@
-import {type AnyObjectSchema, Schema, string} from 'yup';
+import {type AnyObjectSchema, LazySchema, Schema, string} from 'yup';
 
 import {presetMessages} from '../presetMessages';
 import type {Preset, PresetSlot} from '../presets';
@@ -19,7 +19,8 @@ interface ValidatedRecord {
 }
 
 const matchesSchema = (schema: unknown, value: unknown): boolean =>
-  schema instanceof Schema && schema.isValidSync(value, {strict: true});
+  (schema instanceof Schema || schema instanceof LazySchema) &&
+  schema.isValidSync(value, {strict: true});
 
 function filterEntries(
   entries: [string, unknown][],

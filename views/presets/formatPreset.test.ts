@@ -32,6 +32,11 @@ describe('formatExtras', () => {
       {...EXTRAS, exposureMode: 'auto', whiteBalanceMode: 'auto'},
       ['+0.7', 'Auto', 'Auto', 'Auto', 'Set'],
     ],
+    [
+      'automatic ISO in Manual',
+      {exposureMode: 'manual', iso: 'auto', shutter: '1/50'},
+      ['—', 'Auto', '—', '1/50', '—'],
+    ],
   ])('formats %s', (_description, fields, expectedValues) => {
     const extras = formatExtras(createPreset(fields));
 

@@ -21,7 +21,8 @@ export function formatExtras(shot: Shot): {label: string; value: string}[] {
     if (value === null) {
       return MISSING_VALUE;
     }
-    return shot.exposureMode === 'auto' ? messages.auto : String(value);
+    const isAutomatic = shot.exposureMode === 'auto' || value === 'auto';
+    return isAutomatic ? messages.auto : String(value);
   };
   return [
     {label: messages.ev, value: formatEv(shot.ev)},
