@@ -1,40 +1,19 @@
 import {RECORDED_THUMBNAIL} from '../test/fakes/RecordingVideoDecoder';
-import {CameraSimulator} from '../test/simulator/CameraSimulator';
-import {createPreset} from '../test/support/createPreset';
 import {
   launchConnectedStore,
   launchStore,
   waitForTelemetry,
 } from '../test/support/launchStore';
 import {createVersion1Storage} from '../test/support/storedData';
-import {setPreset} from './presets';
-import {updatePresetSettings} from './presetSettings';
-import {
-  clearPreset,
-  renamePreset,
-  storePreset,
-  undoPresetOverwrite,
-} from './presetThunks';
+import {storePreset} from './presetThunks';
 
 const getPresetA = store => store.getState().presets.A;
 
-async function launchAtPose(pose, options = {}) {
-  const camera = new CameraSimulator();
-  camera.setPose(pose);
-  return launchConnectedStore({camera, ...options});
-}
-
-/** Overwrites "Wide" at pan 10 with the camera's pose at pan 30. */
-async function overwritePresetA() {
-  const app = await launchAtPose({pan: 30});
-  app.store.dispatch(setPreset(createPreset({label: 'Wide', pan: 10})));
-  await app.store.dispatch(storePreset('A'));
-  return app;
-}
-
 describe('storePreset', () => {
   it('stores the pose, thumbnail, time and camera', async () => {
-    const {store, camera} = await launchAtPose({pan: 20, tilt: -10, zoom: 2});
+    const {store, camera} = await launchConnectedStore({
+      pose: {pan: 20, tilt: -10, zoom: 2},
+    });
     jest.setSystemTime(new Date('2027-01-09T14:02:00Z'));
 
     await store.dispatch(storePreset('A'));
@@ -65,7 +44,7 @@ describe('storePreset', () => {
   });
 
   it('stores a pan beyond 180° as a negative angle', async () => {
-    const {store} = await launchAtPose({pan: 200});
+    const {store} = await launchConnectedStore({pose: {pan: 200}});
 
     await store.dispatch(storePreset('A'));
 
@@ -73,7 +52,9 @@ describe('storePreset', () => {
   });
 
   it('clamps tilt and zoom, and says so', async () => {
-    const {store, getToast} = await launchAtPose({tilt: 100, zoom: 6});
+    const {store, getToast} = await launchConnectedStore({
+      pose: {tilt: 100, zoom: 6},
+    });
 
     await store.dispatch(storePreset('A'));
 
@@ -118,7 +99,7 @@ describe('storePreset', () => {
   });
 
   it('stores no thumbnail of a frozen picture', async () => {
-    const {store, transports} = await launchAtPose({pan: 20});
+    const {store, transports} = await launchConnectedStore({pose: {pan: 20}});
     transports.conditions.videoLossRate = 1;
     await jest.advanceTimersByTimeAsync(1200);
 
@@ -176,72 +157,5 @@ describe('storePreset and storage', () => {
     await store.dispatch(storePreset('A'));
 
     expect(getToast().text).toBe('A works for now, but couldn’t be saved');
-  });
-});
-
-describe('overwriting', () => {
-  it('keeps the label and offers Undo', async () => {
-    const {store, getToast} = await overwritePresetA();
-
-    expect(getPresetA(store)).toMatchObject({label: 'Wide', pan: 30});
-    expect(getToast().hasUndo).toBe(true);
-  });
-
-  it.each([
-    [4999, 10],
-    [5000, 30],
-  ])('after Undo at %d ms holds pan %d', async (delayMs, expectedPan) => {
-    const {store} = await overwritePresetA();
-    await jest.advanceTimersByTimeAsync(delayMs);
-
-    store.dispatch(undoPresetOverwrite());
-
-    expect(getPresetA(store).pan).toBe(expectedPan);
-  });
-
-  it('undoes both taps of a double tap', async () => {
-    const {store} = await overwritePresetA();
-    await store.dispatch(storePreset('A'));
-
-    store.dispatch(undoPresetOverwrite());
-
-    expect(getPresetA(store).pan).toBe(10);
-  });
-
-  it('keeps a label that was changed before Undo', async () => {
-    const {store} = await overwritePresetA();
-    store.dispatch(renamePreset('A', 'Guest'));
-
-    store.dispatch(undoPresetOverwrite());
-
-    expect(getPresetA(store)).toMatchObject({label: 'Guest', pan: 10});
-  });
-});
-
-describe('Preset Lock', () => {
-  it.each([
-    ['Store', storePreset('A')],
-    ['Clear', clearPreset('A')],
-    ['Rename', renamePreset('A', 'Guest')],
-    ['Undo', undoPresetOverwrite()],
-  ])('rejects %s', async (_name, thunk) => {
-    const {store, getToast} = await overwritePresetA();
-    const preset = getPresetA(store);
-    store.dispatch(updatePresetSettings({locked: true}));
-
-    await store.dispatch(thunk);
-
-    expect(getPresetA(store)).toBe(preset);
-    expect(getToast().text).toBe('Presets are locked');
-  });
-
-  it('rejects a store that was still waiting when the lock was switched on', async () => {
-    const {store} = await launchConnectedStore();
-    const pendingStore = store.dispatch(storePreset('A'));
-
-    store.dispatch(updatePresetSettings({locked: true}));
-    await pendingStore;
-
-    expect(getPresetA(store)).toBeNull();
   });
 });

@@ -1,3 +1,5 @@
+import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
+
 import type {Shot} from '../camera/control/shot';
 import {isPoseMatch} from '../camera/recall/poseMatch';
 import {selectCameraState} from './camera';
@@ -22,6 +24,7 @@ import type {AppThunk} from './types';
 
 /** The usual wait for the camera's last reports is shorter, and needs no explanation. */
 const WAITING_TOAST_DELAY_MS = 1200;
+const REPEATED_STORE_WINDOW_MS = 2000;
 
 /** Returns whether presets may change, and tells the user when they may not. */
 export const checkPresetsUnlocked =
@@ -60,7 +63,9 @@ function selectUndoTarget(state: RootState, newPreset: Preset): Preset | null {
   const isRepeatedStore =
     overwritten?.slot === newPreset.slot &&
     current !== null &&
-    isPoseMatch(newPreset, current);
+    isPoseMatch(newPreset, current) &&
+    differenceInMilliseconds(newPreset.savedAt, current.savedAt) <
+      REPEATED_STORE_WINDOW_MS;
   return isRepeatedStore ? overwritten : current;
 }
 

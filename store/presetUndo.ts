@@ -1,13 +1,12 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Preset} from './presets';
-import {dismissToast} from './toast';
 
 const initialState: {overwrittenPreset: Preset | null} = {
   overwrittenPreset: null,
 };
 
-/** Holds the preset that Undo restores, until the toast ends. */
+/** Holds the preset that the latest store replaced, for the Undo button of its toast. */
 export const presetUndoSlice = createSlice({
   name: 'presetUndo',
   initialState,
@@ -16,7 +15,6 @@ export const presetUndoSlice = createSlice({
       state.overwrittenPreset = action.payload;
     },
   },
-  extraReducers: builder => builder.addCase(dismissToast, () => initialState),
   selectors: {selectOverwrittenPreset: state => state.overwrittenPreset},
 });
 

@@ -2,7 +2,7 @@ import {purgeStoredState} from './persistence/persistenceThunks';
 import {updateSettings} from './settings';
 import {selectStorageFault} from './storageFaults';
 import {storageMessages} from './storageMessages';
-import {dismissToast, showToast} from './toast';
+import {showToast} from './toast';
 import type {AppThunk} from './types';
 
 export const restartOnboarding =
@@ -18,7 +18,6 @@ export const deleteAllData =
   async (dispatch, getState, {connection, navigator}) => {
     connection.disconnect();
     await dispatch(purgeStoredState());
-    dispatch(dismissToast());
     if (selectStorageFault(getState()) === null) {
       navigator.showRoot('Onboarding');
     } else {

@@ -5,8 +5,12 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {rootReducer, type RootState} from '../rootReducer';
 import {PERSISTED_SLICES} from './records';
 
-/** The connection log is not stored, but it names the user's cameras. */
-const USER_DATA_SLICES = [...PERSISTED_SLICES, 'connectionLog'] as const;
+/** The last two are not stored, but hold a preset and the names of cameras. */
+const USER_DATA_SLICES = [
+  ...PERSISTED_SLICES,
+  'presetUndo',
+  'connectionLog',
+] as const;
 
 export const resetUserData = createAction('persistence/resetUserData');
 

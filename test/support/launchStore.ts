@@ -37,10 +37,12 @@ export async function launchStore({
 }
 
 export async function launchConnectedStore({
+  pose = {},
   presetSettings = {},
   ...options
 } = {}) {
   const app = await launchStore(options);
+  app.camera.setPose(pose);
   app.services.navigator.showRoot('Tabs');
   app.store.dispatch(updatePresetSettings(presetSettings));
   app.store.dispatch(connectCamera(app.camera.identity));
