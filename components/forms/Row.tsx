@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 4,
   },
-  labels: {flexGrow: 1, flexBasis: 92, paddingVertical: 4},
+  labels: {flexGrow: 1, flexBasis: 82, paddingVertical: 4},
 });

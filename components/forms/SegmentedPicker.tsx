@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   segment: {
     minWidth: MINIMUM_TOUCH_SIZE,
     minHeight: MINIMUM_TOUCH_SIZE,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
   },
-  label: {...typography.label, fontWeight: undefined},
+  label: {...typography.label, fontWeight: 'normal'},
 });
