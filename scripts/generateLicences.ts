@@ -84,7 +84,11 @@ function findPackageDirectory(
 }
 
 function listShippedPackageDirectories(): string[] {
-  const directories = new Set(['.']);
+  // Babel adds imports of @babel/runtime to the app's code, although no dependency declares it.
+  const directories = new Set([
+    '.',
+    findPackageDirectory('@babel/runtime', '.'),
+  ]);
   // Iteration over a Set also visits the entries that are added meanwhile.
   for (const directory of directories) {
     Object.keys(readManifest(directory).dependencies ?? {})
