@@ -1,7 +1,6 @@
 import {Navigation} from 'react-native-navigation';
 
 import type {Unsubscribe} from '../helpers/events';
-import type {OrientationLock} from '../services/device';
 import {
   type DetailScreen,
   type Navigator,
@@ -10,7 +9,7 @@ import {
   TAB_SCREENS,
   type TabScreen,
 } from '../services/Navigator';
-import {createDefaultOptions} from './defaultOptions';
+import {DEFAULT_OPTIONS} from './defaultOptions';
 import {createRootLayout, createScreenLayout, TABS_ID} from './layouts';
 
 export class NativeNavigator implements Navigator {
@@ -29,6 +28,7 @@ export class NativeNavigator implements Navigator {
   launchRoot(root: RootName): void {
     this.root = root;
     this.isDetailScreenOpen = false;
+    Navigation.setDefaultOptions(DEFAULT_OPTIONS);
     Navigation.setRoot({root: createRootLayout(root)});
   }
 
@@ -81,10 +81,6 @@ export class NativeNavigator implements Navigator {
         });
       }
     }
-  }
-
-  setOrientationLock(orientation: OrientationLock): void {
-    Navigation.setDefaultOptions(createDefaultOptions(orientation));
   }
 
   subscribeToVisibleScreen(

@@ -25,8 +25,17 @@ function createTabLayout(tab: TabScreen): Layout {
   };
 }
 
+function createTabsLayout(): Layout {
+  return {
+    bottomTabs: {
+      id: TABS_ID,
+      children: TAB_SCREENS.map(createTabLayout),
+      // Android does not read this option from the defaults.
+      options: {hardwareBackButton: {bottomTabsOnPress: 'first'}},
+    },
+  };
+}
+
 export function createRootLayout(root: RootName): Layout {
-  return root === 'Tabs'
-    ? {bottomTabs: {id: TABS_ID, children: TAB_SCREENS.map(createTabLayout)}}
-    : createScreenLayout(root);
+  return root === 'Tabs' ? createTabsLayout() : createScreenLayout(root);
 }

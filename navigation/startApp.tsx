@@ -3,7 +3,6 @@ import {Navigation} from 'react-native-navigation';
 import {AppProviders} from '../components/AppProviders';
 import type {Services} from '../services/Services';
 import {selectLaunchRoot} from '../store/launchRoot';
-import {selectSettings} from '../store/settings';
 import {createStore} from '../store/store';
 import type {AppStore} from '../store/types';
 import {SCREENS} from '../views/screens';
@@ -38,7 +37,6 @@ export function startApp(
   // Registered before the store has loaded, because the launch event is not repeated.
   Navigation.events().registerAppLaunchedListener(async () => {
     const state = (await storePromise).getState();
-    navigator.setOrientationLock(selectSettings(state).orientation);
     navigator.launchRoot(selectLaunchRoot(state));
   });
   return storePromise;

@@ -1,5 +1,4 @@
 import type {Unsubscribe} from '../helpers/events';
-import type {OrientationLock} from './device';
 
 export const TAB_SCREENS = ['Monitor', 'Presets', 'Settings'] as const;
 
@@ -20,8 +19,6 @@ export interface Navigator {
   /** Hides the tab bar and the system bars. Pass true only while Monitor is visible. */
   setMonitorFullScreen(isFullScreen: boolean): void;
   setTabsLocked(isLocked: boolean): void;
-  /** The navigation library re-applies its own orientation option, so it must know the lock. */
-  setOrientationLock(orientation: OrientationLock): void;
   subscribeToVisibleScreen(listener: (screen: ScreenName) => void): Unsubscribe;
   /** Reports a press on the tab bar while it is locked. */
   subscribeToLockedTabPress(listener: () => void): Unsubscribe;

@@ -11,15 +11,12 @@ const selectShouldKeepAwake = (state: RootState): boolean =>
 
 export function bindSettings(
   store: AppStore,
-  {display, navigator}: Pick<Services, 'display' | 'navigator'>,
+  {display}: Pick<Services, 'display'>,
 ): void {
   observeState(
     store,
     state => selectSettings(state).orientation,
-    orientation => {
-      navigator.setOrientationLock(orientation);
-      display.setOrientationLock(orientation);
-    },
+    orientation => display.setOrientationLock(orientation),
   );
   observeState(store, selectShouldKeepAwake, isEnabled =>
     display.setKeepAwake(isEnabled),

@@ -79,9 +79,6 @@ export class MemoryNavigator implements Navigator {
     this.updateState({areTabsLocked});
   }
 
-  /** Only react-native-navigation needs the lock; Display applies it. */
-  setOrientationLock(): void {}
-
   subscribeToVisibleScreen(
     listener: (screen: ScreenName) => void,
   ): Unsubscribe {
