@@ -49,10 +49,8 @@ export const Sheet: FC<SheetProps> = ({title, onClose, children}) => {
       </View>
       <ScrollView
         indicatorStyle="white"
-        contentContainerStyle={[
-          styles.content,
-          {paddingBottom: SCREEN_MARGIN + insets.bottom},
-        ]}>
+        style={{marginBottom: insets.bottom}}
+        contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
     </Animated.View>
@@ -77,5 +75,5 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
   },
   title: {flex: 1},
-  content: {gap: 16, paddingHorizontal: SCREEN_MARGIN},
+  content: {gap: 16, padding: SCREEN_MARGIN, paddingTop: 0},
 });

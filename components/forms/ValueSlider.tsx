@@ -1,11 +1,15 @@
 import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Slider from 'react-native-ui-lib/slider';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import {clampValue, type Range} from '../../helpers/math';
-import {colors, MINIMUM_TOUCH_SIZE} from '../../helpers/theme';
+import {colors, MINIMUM_TOUCH_SIZE, radii} from '../../helpers/theme';
 import {Adjustable} from '../Adjustable';
 import {AppText} from '../AppText';
+
+const THUMB_SIZE = 24;
+/** A touch that moves less than this horizontally can still scroll the list around the slider. */
+const DRAG_THRESHOLD = 6;
 
 interface ValueSliderProps {
   label: string;
@@ -17,49 +21,74 @@ interface ValueSliderProps {
   onChange: (value: number) => void;
 }
 
+/** react-native-ui-lib's Slider needs `absoluteFillObject`, which React Native 0.85 does not have. */
 export const ValueSlider: FC<ValueSliderProps> = ({
   label,
-  range,
+  range: {minimum, maximum},
   step,
   value,
   valueText,
-  disabled,
+  disabled = false,
   onChange,
 }) => {
-  // Slider repositions its thumb when `value` changes, so the prop is held during a drag.
-  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
-  const clampToRange = (candidate: number): number =>
-    clampValue(candidate, range.minimum, range.maximum);
+  const [travelWidth, setTravelWidth] = useState(0);
+  const [isPressed, setIsPressed] = useState(false);
+  const thumbOffset =
+    travelWidth * clampValue((value - minimum) / (maximum - minimum), 0, 1);
 
-  const changeValue = (nextValue: number): void => {
+  const changeValue = (candidate: number): void => {
+    const nextValue = clampValue(candidate, minimum, maximum);
     if (nextValue !== value) {
       onChange(nextValue);
     }
   };
+  const moveThumb = ({x}: {x: number}): void => {
+    const fraction = (x - THUMB_SIZE / 2) / travelWidth;
+    const stepCount = Math.round((fraction * (maximum - minimum)) / step);
+    changeValue(minimum + stepCount * step);
+  };
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .enabled(!disabled)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onBegin(() => setIsPressed(true))
+      .onUpdate(event => moveThumb(event))
+      .onFinalize(() => setIsPressed(false)),
+    Gesture.Tap()
+      .runOnJS(true)
+      .enabled(!disabled)
+      .maxDistance(DRAG_THRESHOLD)
+      .onStart(event => moveThumb(event)),
+  );
 
   return (
     <Adjustable
       label={label}
       valueText={valueText}
       disabled={disabled}
-      onStep={direction => changeValue(clampToRange(value + direction * step))}
+      onStep={direction => changeValue(value + direction * step)}
       style={styles.row}>
-      <View style={styles.sliderColumn}>
-        <Slider
-          value={clampToRange(dragStartValue ?? value)}
-          minimumValue={range.minimum}
-          maximumValue={range.maximum}
-          step={step}
-          onSeekStart={() => setDragStartValue(value)}
-          onSeekEnd={() => setDragStartValue(null)}
-          onValueChange={changeValue}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.track}
-          thumbTintColor={colors.text}
-          containerStyle={styles.slider}
-          trackStyle={styles.track}
-        />
-      </View>
+      <GestureDetector gesture={gesture}>
+        <View
+          onLayout={({nativeEvent}) =>
+            setTravelWidth(nativeEvent.layout.width - THUMB_SIZE)
+          }
+          style={styles.slider}>
+          <View style={styles.track}>
+            <View
+              style={[styles.fill, {width: thumbOffset + THUMB_SIZE / 2}]}
+            />
+          </View>
+          <View
+            style={[
+              styles.thumb,
+              isPressed && styles.pressedThumb,
+              {left: thumbOffset},
+            ]}
+          />
+        </View>
+      </GestureDetector>
       <AppText
         variant="number"
         maxFontSizeMultiplier={1.4}
@@ -77,8 +106,16 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 14,
   },
-  sliderColumn: {flex: 1},
-  slider: {height: MINIMUM_TOUCH_SIZE},
-  track: {height: 4},
+  slider: {flex: 1, height: MINIMUM_TOUCH_SIZE, justifyContent: 'center'},
+  track: {height: 4, borderRadius: radii.round, backgroundColor: colors.track},
+  fill: {flex: 1, borderRadius: radii.round, backgroundColor: colors.accent},
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.text,
+  },
+  pressedThumb: {transform: [{scale: 1.2}]},
   value: {minWidth: 60, textAlign: 'right'},
 });
