@@ -15,7 +15,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: {timeout: 20_000},
   projects: [
-    {name: 'e2e', testDir: 'test/e2e'},
+    {name: 'e2e', testDir: 'test', testMatch: '{acceptance,e2e}/*.spec.ts'},
     {
       name: 'screenshots',
       testDir: 'test/screenshots',

@@ -1,7 +1,7 @@
 /** Measurement colours. Unlike the theme's, they follow the conventions of video scopes. */
 export const scopeColors = {
-  panel: 'rgba(8, 9, 11, 0.92)',
-  graticule: 'rgba(255, 255, 255, 0.22)',
+  panel: 'rgba(8, 9, 11, 0.96)',
+  graticule: 'rgba(255, 255, 255, 0.3)',
   skinLine: 'rgba(255, 190, 150, 0.7)',
   grid: 'rgba(255, 255, 255, 0.7)',
   gridOutline: 'rgba(0, 0, 0, 0.25)',

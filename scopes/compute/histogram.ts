@@ -1,10 +1,22 @@
 import {CODE_COUNT, MAXIMUM_CODE} from '../bt709';
 import type {Bitmap} from '../ScopeWorker';
 
-/** The vertical scale stops at this multiple of a flat distribution; taller spikes are cut off. */
-const MAXIMUM_PEAK_RATIO = 8;
+/** The number of tallest bins that the vertical scale ignores: a spike 8 codes wide in each channel. */
+const SPIKE_BIN_COUNT = 24;
+const HEADROOM_RATIO = 1.5;
 /** The fraction of a channel's samples at code 0 or 255 that counts as clipping. */
 const CLIPPED_FRACTION = 0.001;
+
+/** Returns the count of a full-height bar. A spike is cut off, so that it cannot flatten the rest. */
+function computeFullScaleCount(
+  counts: Uint32Array,
+  sampleCount: number,
+): number {
+  'worklet';
+  const ascendingCounts = counts.slice().sort();
+  const peakCount = ascendingCounts[counts.length - 1 - SPIKE_BIN_COUNT];
+  return HEADROOM_RATIO * Math.max(peakCount, sampleCount / CODE_COUNT);
+}
 
 /**
  * Returns the input of the histogram shader, one column per code. Row 0 holds each channel's bar
@@ -15,10 +27,7 @@ export function createHistogramBitmap(
   sampleCount: number,
 ): Bitmap {
   'worklet';
-  const fullScaleCount = Math.min(
-    Math.max(...counts),
-    (MAXIMUM_PEAK_RATIO * sampleCount) / CODE_COUNT,
-  );
+  const fullScaleCount = computeFullScaleCount(counts, sampleCount);
   const pixels = new Uint8Array(CODE_COUNT * 2 * 4).fill(MAXIMUM_CODE);
   for (let channel = 0; channel < 3; channel++) {
     for (let code = 0; code < CODE_COUNT; code++) {

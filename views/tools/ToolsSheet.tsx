@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {ListCard} from '../../components/Card';
 import {LinkRow} from '../../components/forms/LinkRow';
-import {SwitchRow} from '../../components/forms/SwitchRow';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/Sheet';
 import {SCOPE_KINDS} from '../../scopes/ScopeWorker';
@@ -11,16 +10,13 @@ import {useAppDispatch} from '../../store/hooks';
 import {setCleanView} from '../../store/monitor';
 import {FOCUS_CHECK_MAGNIFICATION} from '../monitor/live-view/pictureTransform';
 import {messages} from './messages';
-import {GridControls} from './sheet/GridControls';
-import {PeakingControls} from './sheet/PeakingControls';
+import {PickerRow} from './sheet/PickerRow';
 import {ScopeTile} from './sheet/ScopeTile';
-import {useMonitorSetting} from './sheet/useMonitorSetting';
+import {ToolSwitch} from './sheet/ToolSwitch';
 import {ZebraControls} from './sheet/ZebraControls';
 
 export const ToolsSheet: FC<{onClose: () => void}> = ({onClose}) => {
   const dispatch = useAppDispatch();
-  const falseColor = useMonitorSetting('falseColor');
-  const focusCheck = useMonitorSetting('focusCheck');
 
   const enterCleanView = (): void => {
     dispatch(setCleanView(true));
@@ -38,25 +34,31 @@ export const ToolsSheet: FC<{onClose: () => void}> = ({onClose}) => {
       </Section>
       <Section title={messages.sections.exposure}>
         <ListCard isRaised>
-          <SwitchRow label={messages.tools.falseColor} {...falseColor} />
+          <ToolSwitch tool="falseColor" />
           <ZebraControls />
         </ListCard>
       </Section>
       <Section title={messages.sections.focus}>
         <ListCard isRaised>
-          <PeakingControls />
-          <SwitchRow
-            label={messages.tools.focusCheck}
+          <View>
+            <ToolSwitch tool="peaking" />
+            <PickerRow field="peakingColor" />
+            <PickerRow field="peakingLevel" />
+          </View>
+          <ToolSwitch
+            tool="focusCheck"
             description={messages.formatFocusCheckHint(
               FOCUS_CHECK_MAGNIFICATION,
             )}
-            {...focusCheck}
           />
         </ListCard>
       </Section>
       <Section title={messages.sections.framing}>
         <ListCard isRaised>
-          <GridControls />
+          <View>
+            <ToolSwitch tool="grid" />
+            <PickerRow field="gridType" />
+          </View>
           <LinkRow
             label={messages.cleanView}
             description={messages.cleanViewHint}

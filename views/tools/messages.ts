@@ -24,28 +24,36 @@ export const messages = {
     colorMode === 'D-Log'
       ? `D-Log clips near ${clipIre} IRE. Lower the threshold to see clipped highlights.`
       : `${colorMode} can clip below this level. Lower the threshold to see clipped highlights.`,
-  peakingColor: 'Color',
-  peakingColorLabel: 'Peaking color',
-  peakingColors: [
-    {value: 'red', label: 'Red'},
-    {value: 'blue', label: 'Blue'},
-    {value: 'white', label: 'White'},
-  ],
-  peakingLevel: 'Sensitivity',
-  peakingLevelLabel: 'Peaking sensitivity',
-  peakingLevels: [
-    {value: 'low', label: 'Low'},
-    {value: 'mid', label: 'Medium'},
-    {value: 'high', label: 'High'},
-  ],
   formatFocusCheckHint: (magnification: number): string =>
-    `Magnifies ${magnification}×. Or double-tap the picture.`,
-  gridType: 'Type',
-  gridTypeLabel: 'Grid type',
-  gridTypes: [
-    {value: 'thirds', label: 'Thirds'},
-    {value: 'center', label: 'Centre cross'},
-  ],
+    `${magnification}×, also by double tap`,
+  pickers: {
+    peakingColor: {
+      label: 'Color',
+      accessibilityLabel: 'Peaking color',
+      options: [
+        {value: 'red', label: 'Red'},
+        {value: 'blue', label: 'Blue'},
+        {value: 'white', label: 'White'},
+      ],
+    },
+    peakingLevel: {
+      label: 'Sensitivity',
+      accessibilityLabel: 'Peaking sensitivity',
+      options: [
+        {value: 'low', label: 'Low'},
+        {value: 'mid', label: 'Medium'},
+        {value: 'high', label: 'High'},
+      ],
+    },
+    gridType: {
+      label: 'Type',
+      accessibilityLabel: 'Grid type',
+      options: [
+        {value: 'thirds', label: 'Thirds'},
+        {value: 'center', label: 'Centre cross'},
+      ],
+    },
+  },
   cleanView: 'Clean view',
   cleanViewHint: 'Hides the controls, for screen mirroring',
   legend: 'False color legend',

@@ -2,12 +2,12 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
-import {SwitchRow} from '../../../components/forms/SwitchRow';
 import {ValueSlider} from '../../../components/forms/ValueSlider';
 import {Icon} from '../../../components/Icon';
 import {useCameraValue} from '../../../store/hooks';
 import {ZEBRA_IRE_RANGE} from '../../../store/monitorSettings';
 import {messages} from '../messages';
+import {ToolSwitch} from './ToolSwitch';
 import {useMonitorSetting} from './useMonitorSetting';
 
 const LOG_CLIP_IRE = 87;
@@ -21,10 +21,9 @@ export const ZebraControls: FC = () => {
 
   return (
     <>
-      <SwitchRow
-        label={messages.tools.zebra}
+      <ToolSwitch
+        tool="zebra"
         description={isReplaced ? messages.zebraReplaced : undefined}
-        {...zebra}
       />
       <ValueSlider
         label={messages.zebraThreshold}
