@@ -2,15 +2,14 @@ import type {Refusal} from './codecs/replies';
 import type {CommandName} from './commands';
 
 /** The ways in which a camera that the official app holds can behave. */
-export const BUSY_BEHAVIOURS = [
-  'noAdvertisement',
-  'connectUnanswered',
-  'pairingUnanswered',
-  'pairingDisconnects',
-  'pairingRefused',
-  'credentialsWithheld',
-  'videoUnanswered',
-] as const;
+type BusyBehaviour =
+  | 'noAdvertisement'
+  | 'connectUnanswered'
+  | 'pairingUnanswered'
+  | 'pairingDisconnects'
+  | 'pairingRefused'
+  | 'credentialsWithheld'
+  | 'videoUnanswered';
 
 export type CommandFault =
   | Refusal
@@ -26,7 +25,7 @@ export type StallRecovery = 'enable' | 'handshake';
 
 /** Every field is read when it matters, so it can be assigned at any time. */
 export interface CameraFaults {
-  busy: (typeof BUSY_BEHAVIOURS)[number] | null;
+  busy: BusyBehaviour | null;
   /** `prompt` and `silent` wait for `approvePairing`; only `prompt` says so in a reply. */
   approval: 'automatic' | 'prompt' | 'silent';
   /** Pairing is refused for this long after a paired BLE connection closed. */

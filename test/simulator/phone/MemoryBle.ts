@@ -16,7 +16,8 @@ import type {PhoneConditions} from './conditions';
 
 const ADVERTISING_PERIOD_MS = 200;
 const CONNECT_TIMEOUT_MS = 10000;
-const ATT_HEADER_LENGTH = 3;
+/** From an MTU of 185, which is small enough to split frames across notifications. */
+const MAXIMUM_VALUE_LENGTH = 182;
 
 export class MemoryBle implements BleTransport {
   private readonly scans = new Set<TimerGroup>();
@@ -92,11 +93,10 @@ export class MemoryBle implements BleTransport {
     camera: CameraSimulator,
     onDisconnect: () => void,
   ): BleConnection | null {
-    const maximumWriteLength = this.conditions.bleMtu - ATT_HEADER_LENGTH;
     let onNotification: ((value: Uint8Array) => void) | null = null;
     const session = camera.acceptBleConnection({
       sendNotification: value =>
-        splitBytes(value, maximumWriteLength).forEach(part =>
+        splitBytes(value, MAXIMUM_VALUE_LENGTH).forEach(part =>
           onNotification?.(part),
         ),
       onDisconnect,
@@ -114,7 +114,7 @@ export class MemoryBle implements BleTransport {
       if (
         !session.isOpen ||
         serviceUuid !== SERVICE_UUID ||
-        value.length > maximumWriteLength
+        value.length > MAXIMUM_VALUE_LENGTH
       ) {
         throw new LinkError(
           'bluetoothFailed',
@@ -124,7 +124,7 @@ export class MemoryBle implements BleTransport {
       session.receiveWrite(uuid, value, hasResponse);
     };
     return {
-      maximumWriteLength,
+      maximumWriteLength: MAXIMUM_VALUE_LENGTH,
       subscribeToNotifications: ({uuid}, onValue) => {
         if (uuid === NOTIFY_UUID) {
           onNotification = onValue;
