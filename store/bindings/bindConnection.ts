@@ -47,6 +47,8 @@ function bindLifecycle({connection, control, lifecycle}: Services): void {
       connection.resume();
     } else if (visibility === 'inactive') {
       control.releaseManualInput();
+      // Android pauses timers here, so a recall would leave the stick deflected.
+      control.cancelRecall();
     } else {
       connection.suspend();
     }

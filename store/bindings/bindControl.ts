@@ -8,7 +8,7 @@ import {createNoticeToast} from './controlMessages';
 
 export function bindControl(
   store: AppStore,
-  {control, lifecycle}: Pick<Services, 'control' | 'lifecycle'>,
+  {control}: Pick<Services, 'control'>,
 ): void {
   store.dispatch(setCameraState(control.getState()));
   control.events.on('state', state => store.dispatch(setCameraState(state)));
@@ -18,10 +18,4 @@ export function bindControl(
   observeState(store, selectSettings, settings =>
     control.setManualInputSettings(settings),
   );
-  // Android pauses timers under a system dialog, so a recall would leave the stick deflected.
-  lifecycle.subscribeToVisibility(visibility => {
-    if (visibility === 'inactive') {
-      control.cancelRecall();
-    }
-  });
 }

@@ -1,3 +1,4 @@
+import {createShot} from '../control/connectControl';
 import {recordCommands} from '../simulator/recordCommands';
 import {connectUntil} from './ConnectionHarness';
 import {recordChanges} from './recordChanges';
@@ -133,4 +134,20 @@ it('releases the stick and tears nothing down under a system dialog', async () =
   expect(app.camera.isAtRest()).toBe(true);
   expect(app.isPictureLive()).toBe(true);
   expect(statuses).toEqual(['streaming']);
+});
+
+it('stops a stick-driven recall before a system dialog pauses the timers', async () => {
+  const app = await connectUntil('streaming', {model: 'Pocket 3'});
+  const recall = app.services.control.recallShot(createShot({pan: 90}), {
+    minimumDurationMs: 4000,
+    onProgress: () => {},
+  });
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(app.camera.isAtRest()).toBe(false);
+
+  app.lifecycle.setVisibility('inactive');
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(app.camera.isAtRest()).toBe(true);
+  expect(await recall).toBe('cancelled');
 });
