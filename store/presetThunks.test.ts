@@ -1,4 +1,5 @@
 import {RECORDED_THUMBNAIL} from '../test/fakes/RecordingVideoDecoder';
+import {ALL_EXTRAS_ON} from '../test/support/createPreset';
 import {
   launchConnectedStore,
   launchStore,
@@ -112,13 +113,7 @@ describe('storePreset', () => {
 describe('storePreset and storage', () => {
   it('restores a preset with every extra on the next launch', async () => {
     const {store, storage} = await launchConnectedStore({
-      presetSettings: {
-        includeEv: true,
-        includeIso: true,
-        includeWb: true,
-        includeShutter: true,
-        includeAf: true,
-      },
+      presetSettings: ALL_EXTRAS_ON,
     });
     await store.dispatch(storePreset('A'));
 

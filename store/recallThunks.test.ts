@@ -1,6 +1,6 @@
 import {CameraSimulator} from '../test/simulator/CameraSimulator';
 import {recordCommands} from '../test/simulator/recordCommands';
-import {createPreset} from '../test/support/createPreset';
+import {ALL_EXTRAS_ON, createPreset} from '../test/support/createPreset';
 import {
   launchConnectedStore,
   waitForTelemetry,
@@ -180,13 +180,7 @@ describe('extras', () => {
   async function storeAndChange(storedSettings, changedSettings) {
     const app = await launchConnectedStore({
       camera: new CameraSimulator({settings: storedSettings}),
-      presetSettings: {
-        includeEv: true,
-        includeIso: true,
-        includeWb: true,
-        includeShutter: true,
-        includeAf: true,
-      },
+      presetSettings: ALL_EXTRAS_ON,
     });
     await app.store.dispatch(storePreset('A'));
     Object.assign(app.camera.settings, changedSettings);

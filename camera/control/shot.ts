@@ -17,3 +17,13 @@ export interface Shot extends Pose {
   whiteBalanceK: number | null;
   afPoint: PicturePoint | null;
 }
+
+export const NO_EXTRAS: Omit<Shot, keyof Pose> = {
+  exposureMode: null,
+  ev: null,
+  iso: null,
+  shutter: null,
+  whiteBalanceMode: null,
+  whiteBalanceK: null,
+  afPoint: null,
+};

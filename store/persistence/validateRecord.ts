@@ -1,5 +1,6 @@
 import {type AnyObjectSchema, LazySchema, Schema, string} from 'yup';
 
+import {NO_EXTRAS} from '../../camera/control/shot';
 import {presetMessages} from '../presetMessages';
 import type {Preset, PresetSlot} from '../presets';
 import type {RecordName, RecordValue} from './records';
@@ -58,13 +59,7 @@ function validatePreset(slot: PresetSlot, stored: object): ValidatedRecord {
   const {value: validFields, isDamaged} = validateFields(presetSchema, stored);
   const preset: Partial<Preset> = {
     label: presetMessages.defaultLabel(slot),
-    exposureMode: null,
-    ev: null,
-    iso: null,
-    shutter: null,
-    whiteBalanceMode: null,
-    whiteBalanceK: null,
-    afPoint: null,
+    ...NO_EXTRAS,
     thumbnail: null,
     ...validFields,
     slot,

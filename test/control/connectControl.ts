@@ -1,6 +1,6 @@
 import type {ControlNotice} from '../../camera/control/CameraControl';
 import {CameraController} from '../../camera/control/CameraController';
-import type {Shot} from '../../camera/control/shot';
+import {NO_EXTRAS, type Shot} from '../../camera/control/shot';
 import type {Pose} from '../../camera/types';
 import type {CameraSimulatorOptions} from '../simulator/CameraSimulator';
 import type {Command} from '../simulator/commands';
@@ -40,17 +40,5 @@ export async function connectControl(
 
 /** A shot at the front, at 1× and without extras, except for `fields`. */
 export function createShot(fields: Partial<Shot>): Shot {
-  return {
-    pan: 0,
-    tilt: 0,
-    zoom: 1,
-    exposureMode: null,
-    ev: null,
-    iso: null,
-    shutter: null,
-    whiteBalanceMode: null,
-    whiteBalanceK: null,
-    afPoint: null,
-    ...fields,
-  };
+  return {pan: 0, tilt: 0, zoom: 1, ...NO_EXTRAS, ...fields};
 }

@@ -2,6 +2,14 @@ import type {Preset} from '../../store/presets';
 import {createShot} from '../control/connectControl';
 import {MODEL_PROFILES} from '../simulator/profiles';
 
+export const ALL_EXTRAS_ON = {
+  includeEv: true,
+  includeIso: true,
+  includeWb: true,
+  includeShutter: true,
+  includeAf: true,
+};
+
 /** Preset A of the default simulated camera, except for `fields`. */
 export function createPreset(fields: Partial<Preset> = {}): Preset {
   return {
