@@ -80,5 +80,7 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingHorizontal: 2,
   },
-  extra: {fontSize: 11},
+  extra: {fontSize: 11, letterSpacing: -0.5},
 });

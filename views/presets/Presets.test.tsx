@@ -1,24 +1,19 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {AppProviders} from '../../components/AppProviders';
+import {setPreset} from '../../store/presets';
 import {createPreset} from '../../test/support/createPreset';
 import {
   launchConnectedStore,
   launchStore,
 } from '../../test/support/launchStore';
-import {setPreset} from '../../store/presets';
+import {
+  advanceTime,
+  pressControl,
+  pressSegment,
+  renderScreen,
+} from '../../test/support/renderScreen';
 import {Presets} from './Presets';
 
-const advanceTime = durationMs =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressControl = (role, name) =>
-  fireEvent.press(screen.getByRole(role, {name}));
 const getCard = slot => within(screen.getByLabelText(`Preset ${slot}`));
 const getLabelField = () => screen.getByPlaceholderText('Shot A');
 
@@ -26,13 +21,7 @@ const getLabelField = () => screen.getByPlaceholderText('Shot A');
 async function renderPresets(launch = launchStore) {
   const app = await launch();
   app.store.dispatch(setPreset(createPreset({label: 'Wide', pan: 30})));
-  render(
-    <AppProviders store={app.store} services={app.services}>
-      <Presets />
-    </AppProviders>,
-  );
-  await advanceTime(0);
-  return app;
+  return renderScreen(<Presets />, app);
 }
 
 async function typeLabel(text) {
@@ -174,10 +163,8 @@ describe('preset settings', () => {
 
   it('the picker sets the recall time', async () => {
     const {store} = await renderPresets();
-    await advanceTime(500);
 
-    fireEvent.press(screen.getByText('4 s'));
-    await advanceTime(500);
+    await pressSegment('4 s');
 
     expect(store.getState().presetSettings.recallSeconds).toBe(4);
   });

@@ -5,23 +5,12 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {StorageFaultBanner} from '../../components/StorageFaultBanner';
 import {useIsLandscape} from '../../components/useIsLandscape';
-import {useAppSelector} from '../../store/hooks';
-import {PRESET_SLOTS, type PresetSlot, selectPreset} from '../../store/presets';
-import {EmptyPresetCard} from './EmptyPresetCard';
+import {PRESET_SLOTS} from '../../store/presets';
 import {messages} from './messages';
 import {PresetCard} from './PresetCard';
 import {PresetLockSwitch} from './PresetLockSwitch';
 import {PresetSettingsForm} from './PresetSettingsForm';
 import {StatusRow} from './StatusRow';
-
-const SlotCard: FC<{slot: PresetSlot}> = ({slot}) => {
-  const preset = useAppSelector(state => selectPreset(state, slot));
-  return preset === null ? (
-    <EmptyPresetCard slot={slot} />
-  ) : (
-    <PresetCard preset={preset} />
-  );
-};
 
 /** The status row is below the content in portrait, and in the header in landscape, which is short. */
 export const Presets: FC = () => {
@@ -45,7 +34,7 @@ export const Presets: FC = () => {
       }>
       <View style={[styles.cards, isLandscape && styles.cardRow]}>
         {PRESET_SLOTS.map(slot => (
-          <SlotCard key={slot} slot={slot} />
+          <PresetCard key={slot} slot={slot} />
         ))}
       </View>
       <PresetSettingsForm />

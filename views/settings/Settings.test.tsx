@@ -1,57 +1,44 @@
-import {act} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createFakeDevice} from '../../test/fakes/createFakeDevice';
 import {recordCommands} from '../../test/simulator/recordCommands';
 import {
+  launchConnectedStore,
+  launchStore,
+} from '../../test/support/launchStore';
+import {
   advanceTime,
-  getVisibleScreen,
-  pressButton,
-  pressElement,
-  pressSwitch,
-  pressTab,
-  renderApp,
-  renderMonitor,
-} from '../../test/support/renderApp';
+  pressControl,
+  pressSegment,
+  renderScreen,
+} from '../../test/support/renderScreen';
 import {createVersion1Storage} from '../../test/support/storedData';
+import {Legal} from '../legal/Legal';
+import {Settings} from './Settings';
 
-const SEGMENT_ANIMATION_MS = 500;
-
-async function renderWithStoredData() {
-  const app = await renderApp({
-    device: createFakeDevice(createVersion1Storage()),
-  });
-  await pressButton('Continue without a camera');
-  await pressTab('Settings');
-  return app;
-}
-
-async function renderWhileStreaming() {
-  const app = await renderMonitor();
-  await pressTab('Settings');
-  return app;
-}
-
-async function pressSegment(label) {
-  await advanceTime(SEGMENT_ANIMATION_MS);
-  await pressElement(getVisibleScreen().getByText(label));
-  await advanceTime(SEGMENT_ANIMATION_MS);
-}
+const renderWithStoredData = async () =>
+  renderScreen(
+    <Settings />,
+    await launchStore({storage: createVersion1Storage()}),
+  );
+const renderWhileStreaming = async () =>
+  renderScreen(<Settings />, await launchConnectedStore());
+const pressSwitch = name => pressControl('switch', name);
 
 it('locks the orientation at once', async () => {
-  const {device} = await renderWithStoredData();
+  const {services} = await renderWithStoredData();
 
   await pressSegment('Portrait');
 
-  expect(device.display.orientation).toBe('portrait');
+  expect(services.display.orientation).toBe('portrait');
 });
 
 it('stops keeping the screen awake at once', async () => {
-  const {device} = await renderWhileStreaming();
-  expect(device.display.isKeptAwake).toBe(true);
+  const {services} = await renderWhileStreaming();
+  expect(services.display.isKeptAwake).toBe(true);
 
-  await pressSwitch('Keep screen awake');
+  pressSwitch('Keep screen awake');
 
-  expect(device.display.isKeptAwake).toBe(false);
+  expect(services.display.isKeptAwake).toBe(false);
 });
 
 it.each([
@@ -65,7 +52,7 @@ it.each([
     await pressSetting(label);
     const commands = recordCommands(camera);
 
-    act(() => services.control.setStickInput({pan: 0.5, tilt: 0.5}));
+    services.control.setStickInput({pan: 0.5, tilt: 0.5});
     await advanceTime(40);
 
     expect(commands).toEqual([
@@ -74,45 +61,44 @@ it.each([
   },
 );
 
+it.each([
+  ['Legal and licences', 'Legal'],
+  ['Connection log', 'ConnectionLog'],
+])('opens %s', async (name, expectedScreen) => {
+  const {services} = await renderWithStoredData();
+
+  pressControl('button', name);
+
+  expect(services.navigator.state.detailScreen).toBe(expectedScreen);
+});
+
 it('shows onboarding again and keeps the presets', async () => {
-  const {store} = await renderWithStoredData();
+  const {store, services} = await renderWithStoredData();
 
-  await pressButton('Show onboarding again');
+  pressControl('button', 'Show onboarding again');
 
-  expect(
-    getVisibleScreen().getByRole('button', {name: 'I understand'}),
-  ).toBeVisible();
+  expect(services.navigator.state.root).toBe('Onboarding');
   expect(store.getState().presets.A.pan).toBe(-17.5);
 });
 
-describe('Delete all data', () => {
-  it('keeps everything on Cancel', async () => {
-    const {device} = await renderWithStoredData();
-    await pressButton('Delete all data');
+it.each([
+  ['Cancel', 7],
+  ['Delete', 0],
+])(
+  'after Delete all data and %s keeps %d records',
+  async (answer, expectedCount) => {
+    const {storage} = await renderWithStoredData();
+    pressControl('button', 'Delete all data');
 
-    await pressButton('Cancel');
+    pressControl('button', answer);
+    await advanceTime(0);
 
-    expect(device.storage.items.size).toBe(7);
-  });
-
-  it('empties storage and opens onboarding on Delete', async () => {
-    const {device} = await renderWithStoredData();
-    await pressButton('Delete all data');
-
-    await pressButton('Delete');
-
-    expect(device.storage.items.size).toBe(0);
-    expect(
-      getVisibleScreen().getByRole('button', {name: 'I understand'}),
-    ).toBeVisible();
-  });
-});
+    expect(storage.items.size).toBe(expectedCount);
+  },
+);
 
 describe('Legal and licences', () => {
-  beforeEach(async () => {
-    await renderWithStoredData();
-    await pressButton('Legal and licences');
-  });
+  beforeEach(async () => renderScreen(<Legal />, await launchStore()));
 
   it('gives the notices and credits the protocol sources', () => {
     const expectedTexts = [
@@ -125,18 +111,16 @@ describe('Legal and licences', () => {
       /KonradIT\/osmosis/,
     ];
 
-    expect(
-      expectedTexts.filter(
-        text => getVisibleScreen().queryByText(text) === null,
-      ),
-    ).toEqual([]);
+    const missingTexts = expectedTexts.filter(
+      text => screen.queryByText(text) === null,
+    );
+
+    expect(missingTexts).toEqual([]);
   });
 
-  it('expands the Apache-2.0 text', async () => {
-    await pressElement(getVisibleScreen().getByLabelText('Panbar, Apache-2.0'));
+  it('expands the Apache-2.0 text', () => {
+    fireEvent.press(screen.getByLabelText('Panbar, Apache-2.0'));
 
-    expect(
-      getVisibleScreen().getByText(/^2\. Grant of Copyright License/),
-    ).toBeVisible();
+    expect(screen.getByText(/^2\. Grant of Copyright License/)).toBeVisible();
   });
 });

@@ -8,16 +8,10 @@ import type {PresetSlot} from '../../store/presets';
 import {cardStyles} from './cardStyles';
 import {messages} from './messages';
 
-export const EmptyPresetCard: FC<{slot: PresetSlot}> = ({slot}) => {
+export const EmptySlot: FC<{slot: PresetSlot}> = ({slot}) => {
   const isLandscape = useIsLandscape();
   return (
-    <View
-      role="group"
-      aria-label={messages.card(slot)}
-      style={[
-        cardStyles.card,
-        isLandscape ? cardStyles.landscapeCard : cardStyles.portraitRow,
-      ]}>
+    <View style={isLandscape ? styles.landscapeStack : cardStyles.portraitRow}>
       <View
         style={[
           styles.outline,
@@ -38,6 +32,7 @@ export const EmptyPresetCard: FC<{slot: PresetSlot}> = ({slot}) => {
 };
 
 const styles = StyleSheet.create({
+  landscapeStack: {flexGrow: 1, gap: 8},
   outline: {
     alignItems: 'center',
     justifyContent: 'center',
