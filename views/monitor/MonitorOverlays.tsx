@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ToastBar} from '../../components/ToastBar';
+import {useIsLandscape} from '../../components/useIsLandscape';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsCleanView} from '../../store/monitor';
 import {FalseColorLegend} from '../tools/FalseColorLegend';
@@ -28,6 +29,7 @@ export const MonitorOverlays: FC<MonitorOverlaysProps> = ({
   const hasScopes = useAppSelector(selectHasScopes);
   const hasLegend = useAppSelector(selectHasLegend);
   const isCleanView = useAppSelector(selectIsCleanView);
+  const isLandscape = useIsLandscape();
 
   return (
     <>
@@ -43,11 +45,14 @@ export const MonitorOverlays: FC<MonitorOverlaysProps> = ({
             overlayStyles.container,
             styles.toastRow,
           ]}>
-          <ToastBar />
+          <ToastBar style={isLandscape && styles.fittedToast} />
         </View>
       )}
     </>
   );
 };
 
-const styles = StyleSheet.create({toastRow: {justifyContent: 'center'}});
+const styles = StyleSheet.create({
+  toastRow: {justifyContent: 'center'},
+  fittedToast: {alignSelf: 'center', minWidth: 200, maxWidth: '100%'},
+});

@@ -17,8 +17,8 @@ import {messages} from './messages';
 import {RoundButton} from './RoundButton';
 
 const VISIBLE_DURATION_MS = 3000;
-/** Hardly visible on a mirrored screen, but still there to find and to press. */
-const FADED_OPACITY = 0.15;
+/** Unobtrusive on a mirrored screen, but still there to find. */
+const FADED_OPACITY = 0.35;
 
 /** Ends clean view, as does Android Back. */
 export const RestoreButton: FC<{rect: Rect}> = ({rect}) => {

@@ -17,7 +17,7 @@ export const expectStoreState = (page: Page, expected) =>
 /** The page point at fractions of the live view's width and height. */
 export async function getLiveViewPoint(page: Page, fractionX, fractionY) {
   const {x, y, width, height} = await page
-    .getByRole('img', {name: 'Live view'})
+    .getByLabel('Live view', {exact: true})
     .boundingBox();
   return {x: x + width * fractionX, y: y + height * fractionY};
 }

@@ -7,6 +7,7 @@ import {
 } from '../../e2e/support/connect';
 import {openTab} from '../../e2e/support/presets';
 import {getButton, openMonitor, openPreview} from '../../e2e/support/preview';
+import {holdConnectionState} from '../holdConnectionState';
 import type {ScreenState} from '../ScreenState';
 
 const STEP_TIMEOUT_MS = 15000;
@@ -14,12 +15,6 @@ const STEP_TIMEOUT_MS = 15000;
 const expectText = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).first()).toBeVisible({
     timeout: 2 * STEP_TIMEOUT_MS,
-  });
-
-/** Stops publishing the connection's state, so that no timeout ends it between two sizes. */
-const holdConnectionState = (page: Page) =>
-  page.evaluate(() => {
-    window.panbar.services.connection.events.events.state = [];
   });
 
 /** A state that `scenario` leads to, when `actions` are tapped in turn, and that shows `text`. */

@@ -75,14 +75,12 @@ export const Joystick: FC<{rect: Rect}> = ({rect}) => {
       onAccessibilityAction={runAction}
       handlers={handlers}
       disabled={disabled}
-      style={[
-        getRectStyle(rect),
-        overlayStyles.surface,
-        overlayStyles.round,
-        overlayStyles.centered,
-        disabled && overlayStyles.dimmed,
-      ]}>
-      <JoystickFace size={rect.width} knobOffset={knobOffset} />
+      style={[getRectStyle(rect), overlayStyles.surface, overlayStyles.round]}>
+      <JoystickFace
+        size={rect.width}
+        knobOffset={knobOffset}
+        disabled={disabled}
+      />
     </TouchArea>
   );
 };

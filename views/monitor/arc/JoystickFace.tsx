@@ -17,9 +17,14 @@ interface JoystickFaceProps {
   size: number;
   /** Within the unit circle; null while the joystick is not held. */
   knobOffset: SharedValue<Point | null>;
+  disabled: boolean;
 }
 
-export const JoystickFace: FC<JoystickFaceProps> = ({size, knobOffset}) => {
+export const JoystickFace: FC<JoystickFaceProps> = ({
+  size,
+  knobOffset,
+  disabled,
+}) => {
   const knobSize = Math.round(size * KNOB_SIZE_FRACTION);
   const travel = (size - knobSize) / 2;
   const knobStyle = useAnimatedStyle(() => {
@@ -34,7 +39,12 @@ export const JoystickFace: FC<JoystickFaceProps> = ({size, knobOffset}) => {
   });
 
   return (
-    <>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        overlayStyles.centered,
+        disabled && overlayStyles.dimmed,
+      ]}>
       {DIRECTIONS.map(direction => (
         <View key={direction} style={[styles.arrow, styles[direction]]}>
           <Icon name={direction} size={11} />
@@ -47,7 +57,7 @@ export const JoystickFace: FC<JoystickFaceProps> = ({size, knobOffset}) => {
           knobStyle,
         ]}
       />
-    </>
+    </View>
   );
 };
 

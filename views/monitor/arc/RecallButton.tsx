@@ -37,7 +37,8 @@ export const RecallButton: FC<RecallButtonProps> = ({slot, rect}) => {
 
   const isActive = isAtPose && progress === null;
   const label = preset?.label ?? messages.arc.emptySlot;
-  const restingColor: ColorRole = preset === null ? 'textSecondary' : 'text';
+  const enabledColor: ColorRole = preset === null ? 'textSecondary' : 'text';
+  const restingColor = isControlAvailable ? enabledColor : 'textDisabled';
   const textColor = isActive ? 'onAccent' : restingColor;
 
   return (

@@ -40,7 +40,7 @@ export const StoreButton: FC<StoreButtonProps> = ({slot, rect}) => {
           styles.circle,
         ]}>
         <ControlText
-          color={isLocked ? 'textDisabled' : 'text'}
+          color={isLocked || !isControlAvailable ? 'textDisabled' : 'text'}
           style={styles.label}>
           {`+${slot}`}
         </ControlText>

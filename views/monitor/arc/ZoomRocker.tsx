@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -60,24 +60,37 @@ export const ZoomRocker: FC<{rect: Rect}> = ({rect}) => {
   };
 
   return (
-    <Adjustable
-      label={messages.arc.zoom}
-      valueText={zoomText}
-      disabled={disabled}
-      onStep={stepZoom}
-      style={[getRectStyle(rect), overlayStyles.round]}>
-      <TouchArea
-        handlers={handlers}
+    <View style={getRectStyle(rect)}>
+      {/* Outside Adjustable, so that it stays opaque when the rocker is disabled. */}
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          overlayStyles.surface,
+          overlayStyles.round,
+        ]}
+      />{' '}
+      <Adjustable
+        label={messages.arc.zoom}
+        valueText={zoomText}
         disabled={disabled}
-        style={[overlayStyles.surface, overlayStyles.round, styles.rocker]}>
-        <Animated.View style={[styles.highlight, highlightStyle]} />
-        <Icon name="plus" size={16} />
-        <AppText variant="smallNumber" color="accent" allowFontScaling={false}>
-          {zoomText}
-        </AppText>
-        <Icon name="minus" size={16} />
-      </TouchArea>
-    </Adjustable>
+        onStep={stepZoom}
+        style={StyleSheet.absoluteFill}>
+        <TouchArea
+          handlers={handlers}
+          disabled={disabled}
+          style={[overlayStyles.round, styles.rocker]}>
+          <Animated.View style={[styles.highlight, highlightStyle]} />
+          <Icon name="plus" size={16} />
+          <AppText
+            variant="smallNumber"
+            color="accent"
+            allowFontScaling={false}>
+            {zoomText}
+          </AppText>
+          <Icon name="minus" size={16} />
+        </TouchArea>
+      </Adjustable>
+    </View>
   );
 };
 

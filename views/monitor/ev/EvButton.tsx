@@ -24,7 +24,7 @@ import type {EvControl} from './useEvControl';
 const TEXT_COLORS = {
   open: {value: 'onAccent', caption: 'onAccent'},
   closed: {value: 'text', caption: 'textSecondary'},
-  manual: {value: 'textDisabled', caption: 'textDisabled'},
+  dimmed: {value: 'textDisabled', caption: 'textDisabled'},
 } satisfies Record<string, Record<string, ColorRole>>;
 
 interface EvButtonProps {
@@ -43,7 +43,7 @@ export const EvButton: FC<EvButtonProps> = ({
   const dispatch = useAppDispatch();
   const evText = formatEv(useCameraValue('ev'));
   const isEvMode = useAppSelector(selectIsEvMode);
-  const closedLook = isManualExposure ? 'manual' : 'closed';
+  const closedLook = isManualExposure || disabled ? 'dimmed' : 'closed';
   const textColors = TEXT_COLORS[isEvMode ? 'open' : closedLook];
 
   const pressAction = isManualExposure

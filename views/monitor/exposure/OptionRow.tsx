@@ -8,7 +8,10 @@ import {colors} from '../../../helpers/theme';
 import {ControlText} from '../ControlText';
 import {overlayStyles} from '../overlayStyles';
 
-const OPTION_WIDTH = 68;
+const MINIMUM_OPTION_WIDTH = 56;
+/** An even count cuts an option in half at each end, which shows that the row scrolls. */
+const VISIBLE_OPTION_COUNT = 4;
+const STRIP_PADDING = 4;
 
 interface OptionRowProps<Value> {
   label: string;
@@ -33,13 +36,18 @@ export const OptionRow = <Value,>({
   const scrollRef = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(0);
   const selectedIndex = options.findIndex(option => option.value === value);
+  const optionWidth = Math.max(
+    MINIMUM_OPTION_WIDTH,
+    stripWidth / VISIBLE_OPTION_COUNT,
+  );
 
   useEffect(() => {
     if (selectedIndex >= 0) {
-      const x = (selectedIndex + 0.5) * OPTION_WIDTH - stripWidth / 2;
+      const x =
+        STRIP_PADDING + (selectedIndex + 0.5) * optionWidth - stripWidth / 2;
       scrollRef.current?.scrollTo({x: Math.max(0, x), animated: false});
     }
-  }, [selectedIndex, stripWidth]);
+  }, [selectedIndex, optionWidth, stripWidth]);
 
   return (
     <View style={styles.row}>
@@ -63,7 +71,7 @@ export const OptionRow = <Value,>({
             aria-checked={index === selectedIndex}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.option}>
+            style={[styles.option, {width: optionWidth}]}>
             <View
               style={[
                 overlayStyles.centered,
@@ -91,10 +99,10 @@ const styles = StyleSheet.create({
     padding: 4,
     paddingLeft: 14,
   },
-  label: {width: 68},
-  options: {flexGrow: 1},
+  label: {width: 64},
+  options: {flexGrow: 1, paddingHorizontal: STRIP_PADDING},
   strip: {flex: 1, borderRadius: 12, backgroundColor: colors.background},
-  option: {width: OPTION_WIDTH, flexGrow: 1, padding: 4},
+  option: {flexGrow: 1, paddingVertical: STRIP_PADDING},
   chip: {flex: 1, borderRadius: 8},
   selectedChip: {backgroundColor: colors.track},
 });

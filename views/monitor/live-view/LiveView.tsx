@@ -56,6 +56,7 @@ export const LiveView: FC<{rect: Rect}> = ({rect}) => {
 const styles = StyleSheet.create({
   view: {overflow: 'hidden'},
   blank: {backgroundColor: colors.overlay},
-  scrim: {backgroundColor: colors.scrim},
-  lightScrim: {opacity: 0.6},
+  // Dark enough for a status message to keep its contrast over a white picture.
+  scrim: {backgroundColor: colors.monitor, opacity: 0.8},
+  lightScrim: {opacity: 0.4},
 });

@@ -50,9 +50,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: 8,
-    paddingRight: 10,
+    paddingHorizontal: 9,
     borderRadius: radii.button,
   },
-  text: {flexGrow: 1, flexShrink: 1, fontSize: 12, lineHeight: 15},
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    fontSize: 12,
+    lineHeight: 15,
+    letterSpacing: -0.2,
+  },
 });

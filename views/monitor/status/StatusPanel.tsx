@@ -45,7 +45,8 @@ export const StatusPanel: FC<{rect: Rect}> = ({rect}) => {
         style={styles.text}>
         {hint}
       </AppText>
-      <View style={[styles.actions, !isCompact && styles.spacedActions]}>
+      <View style={styles.spacer} />
+      <View style={styles.actions}>
         {actions.map(action => (
           <Button
             key={action.label}
@@ -64,13 +65,12 @@ const styles = StyleSheet.create({
   heading: {alignItems: 'center', gap: 8},
   compactHeading: {flexDirection: 'row'},
   text: {flexShrink: 1, textAlign: 'center'},
+  spacer: {flexGrow: 1, maxHeight: 10},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: 8,
-    marginTop: 2,
   },
-  spacedActions: {marginTop: 10},
   action: {paddingHorizontal: 20},
 });

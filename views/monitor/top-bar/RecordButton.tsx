@@ -13,7 +13,7 @@ import {useIsFeatureAvailable} from '../useIsFeatureAvailable';
 
 const texts = messages.topBar;
 
-/** Turns red only once the camera reports that it records. `isNarrow` leaves out the word REC. */
+/** Is red only while the camera reports that it records. `isNarrow` leaves out the word REC. */
 export const RecordButton: FC<{isNarrow: boolean}> = ({isNarrow}) => {
   const {control} = useServices();
   const recordState = useCameraValue('recordState');
@@ -42,18 +42,20 @@ export const RecordButton: FC<{isNarrow: boolean}> = ({isNarrow}) => {
           overlayStyles.surface,
           overlayStyles.pill,
           styles.pill,
-          isRecording && styles.recordingPill,
+          isRecording && isAvailable && styles.recordingPill,
         ]}>
         <View
           style={[
             overlayStyles.round,
             overlayStyles.centered,
             styles.ring,
-            isPending && overlayStyles.dimmed,
+            (isPending || !isAvailable) && overlayStyles.dimmed,
           ]}>
           <View style={isRecording ? styles.stopSymbol : styles.recordSymbol} />
         </View>
-        <ControlText variant="number" color="onDanger">
+        <ControlText
+          variant="number"
+          color={isAvailable ? 'onDanger' : 'textDisabled'}>
           {stateText}
         </ControlText>
       </View>{' '}

@@ -17,7 +17,8 @@ interface MultiTouchButtonProps extends Partial<TouchAreaProps> {
 
 /**
  * A button that works while another finger holds the joystick or the rocker, which a Pressable
- * does not. `handlers` also receives the touch, for a button that can be dragged.
+ * does not. `handlers` also receives the touch, for a button that can be dragged. The caller
+ * draws the disabled look, because a translucent control disappears over the picture.
  */
 export const MultiTouchButton: FC<MultiTouchButtonProps> = ({
   onPress,
@@ -68,11 +69,7 @@ export const MultiTouchButton: FC<MultiTouchButtonProps> = ({
       onAccessibilityAction={disabled ? undefined : onPress}
       handlers={pressHandlers}
       disabled={disabled}
-      style={[
-        style,
-        isPressed && overlayStyles.pressed,
-        disabled && overlayStyles.dimmed,
-      ]}
+      style={[style, isPressed && overlayStyles.pressed]}
       {...viewProps}
     />
   );
