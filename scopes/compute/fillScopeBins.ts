@@ -26,7 +26,7 @@ interface ScopeBins {
   vectorscope: Uint8ClampedArray | null;
 }
 
-/** One pass serves all scopes: on Hermes, a pass for each takes a third more time. */
+/** One pass serves all scopes: on Hermes, a pass for each takes about 30% more time. */
 export function fillScopeBins(
   {width, height, pixels}: Bitmap,
   {waveform, histogram, vectorscope}: ScopeBins,

@@ -8,7 +8,7 @@ import {peakingColors} from '../palette';
 /** The luma step, as a fraction of the full range, above which an edge peaks at each sensitivity. */
 const PEAKING_THRESHOLDS = {low: 0.32, mid: 0.22, high: 0.14};
 
-export interface OverlaySettings {
+interface OverlaySettings {
   zebra: boolean;
   zebraIre: number;
   falseColor: boolean;

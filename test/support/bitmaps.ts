@@ -4,11 +4,11 @@ export const listPoints = ({width, height}) =>
     y: (index / width) | 0,
   }));
 
-/** `getColor(x, y)` returns a grey level or `[red, green, blue]`. */
-export function createFrame(getColor, size = {width: 256, height: 144}) {
+/** `getPixelColor(x, y)` returns a grey level or `[red, green, blue]`. */
+export function createFrame(getPixelColor, size = {width: 256, height: 144}) {
   const pixels = new Uint8Array(size.width * size.height * 4).fill(255);
   listPoints(size).forEach(({x, y}, index) => {
-    const color = getColor(x, y);
+    const color = getPixelColor(x, y);
     pixels.set(
       typeof color === 'number' ? [color, color, color] : color,
       index * 4,

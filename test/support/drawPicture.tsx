@@ -5,9 +5,9 @@ import {createPictureTransform} from '../../views/monitor/live-view/pictureTrans
 import {PictureDrawing} from '../../views/tools/picture/PictureDrawing';
 import {createFrameImage, drawToBitmap} from './images';
 
-/** Draws the live view at one pixel per point. A null `getColor` stands for a missing frame. */
+/** Draws the live view at one pixel per point. A null `getPixelColor` stands for a missing frame. */
 export function drawPicture(
-  getColor,
+  getPixelColor,
   settings,
   {
     streamSize = {width: 40, height: 10},
@@ -18,7 +18,9 @@ export function drawPicture(
 ) {
   return drawToBitmap(
     <PictureDrawing
-      frame={makeMutable(getColor && createFrameImage(getColor, streamSize))}
+      frame={makeMutable(
+        getPixelColor && createFrameImage(getPixelColor, streamSize),
+      )}
       streamSize={streamSize}
       transform={createPictureTransform({
         viewSize,

@@ -26,8 +26,8 @@ export const decodeBitmap = (encodedBytes: Uint8Array) =>
     Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(encodedBytes)),
   );
 
-export const createFrameImage = (getColor, size?) =>
-  createImage(createFrame(getColor, size));
+export const createFrameImage = (getPixelColor, size?) =>
+  createImage(createFrame(getPixelColor, size));
 
 /** Draws the children of a Skia canvas with the real renderer and shaders. */
 export async function drawToBitmap(element, {width, height}) {

@@ -97,6 +97,15 @@ it('removes the panels with the picture', async () => {
   expect(screen.queryAllByRole('img')).toEqual([]);
 });
 
+it('dims a scope while the picture is frozen', async () => {
+  const {videoSource} = await renderPanels({monitorSettings: {waveform: true}});
+
+  await act(async () => videoSource.suspend());
+
+  const [, plot] = screen.getByRole('img').findAllByType('View');
+  expect(plot).toHaveStyle({opacity: 0.4});
+});
+
 it('does not render for new frames, with every tool on', async () => {
   const {computeScopes, onRender, showFrame} = await renderPanels({
     monitorSettings: {...ALL_SCOPES, zebra: true, peaking: true, grid: true},

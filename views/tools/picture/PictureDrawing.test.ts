@@ -1,3 +1,4 @@
+import {overlayShader} from '../../../scopes/shaders/overlayShader';
 import {
   createFrame,
   findPoints,
@@ -5,7 +6,6 @@ import {
   isLit,
 } from '../../../test/support/bitmaps';
 import {drawPicture} from '../../../test/support/drawPicture';
-import {overlayShader} from '../../../scopes/shaders/overlayShader';
 
 const PILLARBOX = {
   streamSize: {width: 36, height: 64},
