@@ -1,28 +1,29 @@
-import {startRateLoop} from '../../helpers/rateLoop';
-
-/** The timers of one connection or component, so that closing it cancels all of them. */
+/**
+ * The timers of one connection or component, so that closing it cancels all of them. They use
+ * `setInterval`, which the app does not, so a test can delay the phone's timers and not the camera's.
+ */
 export class TimerGroup {
-  private readonly cancelFunctions = new Set<() => void>();
+  private readonly timers = new Set<ReturnType<typeof setInterval>>();
 
   scheduleOnce(delayMs: number, callback: () => void): () => void {
-    const cancelTimer = (): void => {
-      clearTimeout(timer);
-      this.cancelFunctions.delete(cancelTimer);
-    };
-    const timer = setTimeout(() => {
-      this.cancelFunctions.delete(cancelTimer);
+    const cancelTimer = this.scheduleRepeating(delayMs, () => {
+      cancelTimer();
       callback();
-    }, delayMs);
-    this.cancelFunctions.add(cancelTimer);
+    });
     return cancelTimer;
   }
 
-  scheduleRepeating(periodMs: number, callback: () => void): void {
-    this.cancelFunctions.add(startRateLoop(periodMs, callback));
+  scheduleRepeating(periodMs: number, callback: () => void): () => void {
+    const timer = setInterval(callback, periodMs);
+    this.timers.add(timer);
+    return () => {
+      clearInterval(timer);
+      this.timers.delete(timer);
+    };
   }
 
   cancelAll(): void {
-    this.cancelFunctions.forEach(cancelTimer => cancelTimer());
-    this.cancelFunctions.clear();
+    this.timers.forEach(timer => clearInterval(timer));
+    this.timers.clear();
   }
 }

@@ -36,6 +36,8 @@ export interface CameraFaults {
   accessPointDelayMs: number;
   obeysBleCommands: boolean;
   sendsBlePushes: boolean;
+  /** Whether a frame may span BLE writes, which is unknown for a real camera. */
+  joinsBleWrites: boolean;
   /** A handshake made while this is set gets the earlier connection's window and no replies. */
   isConnectionHeld: boolean;
   commands: Partial<Record<CommandName, CommandFault>>;
@@ -43,6 +45,10 @@ export interface CameraFaults {
   settingDelayMs: number;
   /** The age of a reported attitude; at most 2000. */
   telemetryLatencyMs: number;
+  /** Each reported angle is off by a random amount of up to this. */
+  attitudeNoiseDegrees: number;
+  /** Subscribed values are pushed at most this often. */
+  minimumPushPeriodMs: number;
   /** The time constant of the response to the stick, and the start delay of a timed move. */
   motorLagMs: number;
   /** Multiplies the stick speed table. */
@@ -70,10 +76,13 @@ export function createDefaultFaults(): CameraFaults {
     accessPointDelayMs: 0,
     obeysBleCommands: false,
     sendsBlePushes: true,
+    joinsBleWrites: false,
     isConnectionHeld: false,
     commands: {},
     settingDelayMs: 20,
     telemetryLatencyMs: 250,
+    attitudeNoiseDegrees: 0,
+    minimumPushPeriodMs: 0,
     motorLagMs: 0,
     stickSpeedScale: 1,
     handleTiltDegrees: 0,

@@ -44,15 +44,22 @@ const PLAYBACK_FLAG = 1 << 30;
 const FLIPPED_FLAG = 0x40;
 
 export function encodeAttitudePush({
+  faults,
   gimbal,
   profile,
+  random,
   settings,
 }: CameraBody): Push {
   const payload = (
     profile.hasPocket3Firmware ? POCKET_3_ATTITUDE : ATTITUDE
   ).slice();
   const view = createDataView(payload);
-  const {pan, tilt} = gimbal.getReportedAttitude();
+  const drawNoise = (): number =>
+    faults.attitudeNoiseDegrees &&
+    faults.attitudeNoiseDegrees * (2 * random() - 1);
+  const attitude = gimbal.getReportedAttitude();
+  const pan = attitude.pan + drawNoise();
+  const tilt = attitude.tilt + drawNoise();
   const tiltTenths = Math.round(tilt * 10);
   const nativePitch = wrapDegrees(gimbal.getNativePitch(tiltTenths / 10));
   view.setInt16(0, Math.round(nativePitch * 10), true);

@@ -1,8 +1,6 @@
-import {
-  decodeDumlFrame,
-  type DumlFrame,
-  encodeDumlFrame,
-} from '../../../camera/osmo/duml/frame';
+import {type DumlFrame, encodeDumlFrame} from '../../../camera/osmo/duml/frame';
+import {scanFrames} from '../../../camera/osmo/duml/scanFrames';
+import {concatenateBytes} from '../../../helpers/bytes';
 import type {CameraBody} from '../body/CameraBody';
 import {answerRequest, executeBodyCommand} from '../body/executeCommand';
 import {encodeText, hasBytesAt} from '../codecs/bytes';
@@ -45,6 +43,7 @@ export class BleSession {
   private isArmed = false;
   private isPaired = false;
   private pendingIdentifier: string | null = null;
+  private partialFrame: Uint8Array = new Uint8Array(0);
   private lastWriteMs = -Infinity;
   private cancelIdleTimer?: () => void;
   private cancelApprovalTimer?: () => void;
@@ -72,8 +71,13 @@ export class BleSession {
       return;
     }
     this.lastWriteMs = nowMs;
-    const frame = decodeDumlFrame(value);
-    if (frame) {
+    const {frames, remainder} = scanFrames(
+      concatenateBytes([this.partialFrame, value]),
+    );
+    if (this.body.faults.joinsBleWrites) {
+      this.partialFrame = remainder;
+    }
+    for (const frame of frames) {
       this.restartIdleTimer();
       this.receiveFrame(frame);
     }

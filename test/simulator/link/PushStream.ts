@@ -73,7 +73,12 @@ export class PushStream {
     ).map(({encodePush}) => encodePush(body));
     this.subscriptions.forEach((subscription, key) => {
       if (subscription.dueMs <= elapsedMs) {
-        subscription.dueMs = elapsedMs + subscription.topic.periodMs;
+        subscription.dueMs =
+          elapsedMs +
+          Math.max(
+            subscription.topic.periodMs,
+            body.faults.minimumPushPeriodMs,
+          );
         const value = subscription.topic.encodeValue(body);
         pushes.push(
           encodeSubscriptionPush(key, value, this.subscriptionPushCount++),

@@ -16,8 +16,7 @@ import type {PhoneConditions} from './conditions';
 
 const ADVERTISING_PERIOD_MS = 200;
 const CONNECT_TIMEOUT_MS = 10000;
-/** From an MTU of 185, which is small enough to split frames across notifications. */
-const MAXIMUM_VALUE_LENGTH = 182;
+const ATT_HEADER_LENGTH = 3;
 
 export class MemoryBle implements BleTransport {
   private readonly scans = new Set<TimerGroup>();
@@ -93,10 +92,11 @@ export class MemoryBle implements BleTransport {
     camera: CameraSimulator,
     onDisconnect: () => void,
   ): BleConnection | null {
+    const maximumValueLength = this.conditions.bleMtu - ATT_HEADER_LENGTH;
     let onNotification: ((value: Uint8Array) => void) | null = null;
     const session = camera.acceptBleConnection({
       sendNotification: value =>
-        splitBytes(value, MAXIMUM_VALUE_LENGTH).forEach(part =>
+        splitBytes(value, maximumValueLength).forEach(part =>
           onNotification?.(part),
         ),
       onDisconnect,
@@ -114,7 +114,7 @@ export class MemoryBle implements BleTransport {
       if (
         !session.isOpen ||
         serviceUuid !== SERVICE_UUID ||
-        value.length > MAXIMUM_VALUE_LENGTH
+        value.length > maximumValueLength
       ) {
         throw new LinkError(
           'bluetoothFailed',
@@ -124,7 +124,7 @@ export class MemoryBle implements BleTransport {
       session.receiveWrite(uuid, value, hasResponse);
     };
     return {
-      maximumWriteLength: MAXIMUM_VALUE_LENGTH,
+      maximumWriteLength: maximumValueLength,
       subscribeToNotifications: ({uuid}, onValue) => {
         if (uuid === NOTIFY_UUID) {
           onNotification = onValue;

@@ -5,6 +5,8 @@ export interface PhoneConditions {
   /** Fails scans and BLE connections. */
   bluetoothError: LinkErrorCode | null;
   bleConnectMs: number;
+  /** Read when BLE connects. The default is small enough to split frames across notifications. */
+  bleMtu: number;
   /** Fails each join. With `wifiUnconfirmed`, the phone joins nevertheless. */
   wifiError: LinkErrorCode | null;
   wifiJoinMs: number;
@@ -28,6 +30,7 @@ export function createDefaultConditions(): PhoneConditions {
   return {
     bluetoothError: null,
     bleConnectMs: 10,
+    bleMtu: 185,
     wifiError: null,
     wifiJoinMs: 10,
     isLocalNetworkDenied: false,
