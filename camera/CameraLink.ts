@@ -61,6 +61,8 @@ export interface CameraLinkEvents {
   telemetry: (changes: Partial<CameraTelemetry>) => void;
   /** Every attitude report, changed or not: 10 Hz, about 250 ms late. */
   attitude: (attitude: Attitude) => void;
+  /** Every zoom report, changed or not, after the `telemetry` event that it causes. */
+  zoomReported: () => void;
   /** Can arrive with tracking off; `readTrackingLock` gives the state. */
   trackingBox: (box: PictureBox) => void;
   /** One whole Annex B access unit. */

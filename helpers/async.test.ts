@@ -1,6 +1,11 @@
 import {createNanoEvents} from 'nanoevents';
 
-import {AbortError, waitForValue} from './async';
+import {
+  AbortError,
+  runCancellableTask,
+  runWithTimeout,
+  waitForValue,
+} from './async';
 
 function startWaiting(controller = new AbortController()) {
   const emitter = createNanoEvents();
@@ -42,5 +47,30 @@ describe('waitForValue', () => {
 
     await expect(result).rejects.toThrow(AbortError);
     expect([emitter.events.value, jest.getTimerCount()]).toEqual([[], 0]);
+  });
+});
+
+describe('a task that ignores its signal', () => {
+  const createEndlessTask = () => jest.fn(() => new Promise(() => {}));
+
+  it('is abandoned when any signal of runCancellableTask aborts', async () => {
+    const controller = new AbortController();
+    const signals = [new AbortController().signal, controller.signal];
+    const result = runCancellableTask(createEndlessTask(), signals);
+
+    controller.abort();
+
+    await expect(result).rejects.toThrow(AbortError);
+  });
+
+  it('is aborted and yields null at the timeout of runWithTimeout', async () => {
+    const task = createEndlessTask();
+    const {signal} = new AbortController();
+    const result = runWithTimeout(task, {signal, timeoutMs: 100});
+
+    jest.advanceTimersByTime(100);
+
+    expect(await result).toBeNull();
+    expect(task.mock.calls[0][0].aborted).toBe(true);
   });
 });

@@ -1,10 +1,25 @@
 import type {Unsubscribe} from './events';
+import {startTimeout} from './timeout';
 
 /** Rejects a wait whose signal was aborted. React Native's AbortSignal carries no `reason`. */
 export class AbortError extends Error {
   constructor() {
     super('The operation was aborted');
     this.name = 'AbortError';
+  }
+}
+
+/** React Native's AbortSignal lacks the method of this name. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw new AbortError();
+  }
+}
+
+/** A `catch` handler for background tasks, for which an abort is the normal end. */
+export function ignoreAbortError(error: unknown): void {
+  if (!(error instanceof AbortError)) {
+    throw error;
   }
 }
 
@@ -29,7 +44,7 @@ export function waitForValue<Value>(
       return;
     }
     const releaseResources = (): void => {
-      clearTimeout(timer);
+      cancelTimeout?.();
       unsubscribe();
       signal.removeEventListener('abort', handleAbort);
     };
@@ -41,10 +56,10 @@ export function waitForValue<Value>(
       releaseResources();
       resolve(value);
     };
-    const timer =
+    const cancelTimeout =
       timeoutMs === undefined
         ? undefined
-        : setTimeout(() => handleValue(null), timeoutMs);
+        : startTimeout(timeoutMs, () => handleValue(null));
     const unsubscribe = subscribe(handleValue);
     signal.addEventListener('abort', handleAbort);
   });
@@ -58,9 +73,59 @@ export async function waitForDelay(
   await waitForValue(() => () => {}, {signal, timeoutMs: delayMs});
 }
 
-/** A `catch` handler for background tasks, for which an abort is the normal end. */
-export function ignoreAbortError(error: unknown): void {
-  if (!(error instanceof AbortError)) {
-    throw error;
+/** Resolves with whether `promise` settled within `options.timeoutMs`. Rejects only on an abort. */
+export async function waitUntilSettled(
+  promise: Promise<unknown>,
+  options: WaitOptions,
+): Promise<boolean> {
+  const settlement = promise.catch(() => {});
+  const isSettled = await waitForValue<true>(reportValue => {
+    settlement.then(() => reportValue(true));
+    return () => {};
+  }, options);
+  throwIfAborted(options.signal);
+  return isSettled ?? false;
+}
+
+/** Settles as `promise` does, or rejects with AbortError as soon as `signal` aborts. */
+export async function waitForPromise<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
+  await waitUntilSettled(promise, {signal});
+  return promise;
+}
+
+/**
+ * Runs `task` with a signal that aborts with any of `signals`, and when the task ends.
+ * Rejects with AbortError as soon as one of `signals` aborts, so a late result is never returned.
+ */
+export async function runCancellableTask<Result>(
+  task: (signal: AbortSignal) => Promise<Result>,
+  signals: readonly AbortSignal[],
+): Promise<Result> {
+  signals.forEach(throwIfAborted);
+  const controller = new AbortController();
+  const abortTask = (): void => controller.abort();
+  signals.forEach(signal => signal.addEventListener('abort', abortTask));
+  try {
+    return await waitForPromise(task(controller.signal), controller.signal);
+  } finally {
+    signals.forEach(signal => signal.removeEventListener('abort', abortTask));
+    abortTask();
   }
+}
+
+/** Like `runCancellableTask`, but aborts `task` and resolves with null after `options.timeoutMs`. */
+export function runWithTimeout<Result>(
+  task: (signal: AbortSignal) => Promise<Result>,
+  options: WaitOptions,
+): Promise<Result | null> {
+  return runCancellableTask(
+    async taskSignal => {
+      const result = task(taskSignal);
+      return (await waitUntilSettled(result, options)) ? result : null;
+    },
+    [options.signal],
+  );
 }

@@ -1,3 +1,5 @@
+import {createNanoEvents} from 'nanoevents';
+
 import {startRateLoop} from './rateLoop';
 
 afterEach(() => {
@@ -33,6 +35,25 @@ describe('startRateLoop', () => {
 
     expect(onTick).toHaveBeenCalledTimes(1);
   });
+
+  it.each([
+    [49, 0],
+    [50, 1],
+  ])(
+    'after %d ms of paused timers, wakeups run %d ticks',
+    (elapsedMs, tickCount) => {
+      const emitter = createNanoEvents();
+      const onTick = jest.fn();
+      startRateLoop(50, onTick, onWakeup => emitter.on('wakeup', onWakeup));
+      const wakeupAtMs = performance.now() + elapsedMs;
+      jest.spyOn(performance, 'now').mockReturnValue(wakeupAtMs);
+
+      emitter.emit('wakeup');
+      emitter.emit('wakeup');
+
+      expect(onTick).toHaveBeenCalledTimes(tickCount);
+    },
+  );
 
   it('can be stopped from inside a tick', () => {
     const onTick = jest.fn(() => stopLoop());

@@ -224,6 +224,16 @@ describe('frozen picture', () => {
   });
 });
 
+it('yields no thumbnail when the capture takes over 2 s', async () => {
+  const {source, decoder} = createLiveSource();
+  decoder.captureThumbnail = () => new Promise(() => {});
+
+  const thumbnail = source.captureThumbnail(false);
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(await thumbnail).toBeNull();
+});
+
 describe('malformed input', () => {
   const validUnit = fc.constantFrom(
     encodeAnnexB([SPS, PPS, KEYFRAME]),

@@ -1,5 +1,6 @@
 import {createNanoEvents} from 'nanoevents';
 
+import {runWithTimeout} from '../helpers/async';
 import type {Size} from '../helpers/geometry';
 import {encodeLengthPrefixed} from './annexB';
 import {type ParsedAccessUnit, StreamParser} from './StreamParser';
@@ -13,6 +14,8 @@ import {
 
 const FROZEN_TIMEOUT_MS = 1000;
 const DECODER_OUTPUT_TIMEOUT_MS = 2000;
+/** A preset is stored only after its thumbnail, which needs a UI thread that may be paused. */
+const THUMBNAIL_TIMEOUT_MS = 2000;
 
 /** Feeds a decoder only pictures whose references it has, and reports when the picture is stale. */
 export class DecodingVideoSource implements VideoSource {
@@ -79,7 +82,10 @@ export class DecodingVideoSource implements VideoSource {
       return null;
     }
     try {
-      return await this.decoder.captureThumbnail(isMirrored);
+      return await runWithTimeout(
+        () => this.decoder.captureThumbnail(isMirrored),
+        {signal: new AbortController().signal, timeoutMs: THUMBNAIL_TIMEOUT_MS},
+      );
     } catch (error) {
       this.events.emit('log', `Thumbnail capture failed: ${error}`);
       return null;

@@ -34,6 +34,6 @@ export interface VideoSource {
   suspend(): void;
   /** Releases the decoder and returns to INITIAL_VIDEO_STATE. */
   reset(): void;
-  /** A small JPEG data URI of the live picture; null when there is none or it is frozen. */
+  /** A small JPEG data URI of the live picture; null when there is none, it is frozen, or encoding fails or times out. */
   captureThumbnail(isMirrored: boolean): Promise<string | null>;
 }

@@ -51,6 +51,7 @@ export class CameraController implements CameraControl {
       parts.gimbal.resendStops();
       parts.zoom.stopZoom();
       parts.tracker.resendUnansweredClear();
+      parts.pendingSettings.resendPersistentChanges();
     });
   }
 
@@ -113,6 +114,7 @@ export class CameraController implements CameraControl {
     if (this.parts.features.isSupported('tracking')) {
       this.releaseStick();
       this.cancelPresetOperations();
+      this.parts.gimbal.expectTracking();
       this.parts.tracker.startTracking(box);
     }
   }
@@ -134,7 +136,11 @@ export class CameraController implements CameraControl {
   }
 
   setIso(iso: IsoSetting): void {
-    this.parts.exposure.setIso(iso);
+    const {aeAfLock, exposure} = this.parts;
+    exposure.setIso(iso);
+    if (aeAfLock.isHoldingIso()) {
+      aeAfLock.releaseLock('iso');
+    }
   }
 
   setShutter(shutter: string): void {

@@ -1,4 +1,5 @@
 import {startRateLoop} from '../../helpers/rateLoop';
+import type {CameraLink} from '../CameraLink';
 import {COMMAND_PERIOD_MS} from './CameraControl';
 
 const REPEAT_COUNT = 5;
@@ -7,18 +8,24 @@ const REPEAT_COUNT = 5;
 export class StopRepeater {
   private stopLoop: (() => void) | null = null;
 
-  constructor(private readonly sendStop: () => void) {}
+  constructor(
+    private readonly link: CameraLink,
+    private readonly sendStop: () => void,
+  ) {}
 
   sendStops(): void {
     this.cancelRepeats();
     let remainingCount = REPEAT_COUNT;
-    this.stopLoop = startRateLoop(COMMAND_PERIOD_MS, () => {
+    const sendRepeat = (): void => {
       remainingCount -= 1;
       if (remainingCount === 0) {
         this.cancelRepeats();
       }
       this.sendStop();
-    });
+    };
+    this.stopLoop = startRateLoop(COMMAND_PERIOD_MS, sendRepeat, onWakeup =>
+      this.link.events.on('attitude', onWakeup),
+    );
     this.sendStop();
   }
 

@@ -1,6 +1,9 @@
-import {waitForValue, type WaitOptions} from '../../helpers/async';
+import {
+  throwIfAborted,
+  waitForValue,
+  type WaitOptions,
+} from '../../helpers/async';
 import {startRateLoop} from '../../helpers/rateLoop';
-import {throwIfAborted} from '../../helpers/throwIfAborted';
 import {COMMAND_PERIOD_MS} from './CameraControl';
 
 /**

@@ -1,4 +1,4 @@
-import {throwIfAborted} from '../../helpers/throwIfAborted';
+import {throwIfAborted} from '../../helpers/async';
 import type {CommandResult} from '../CameraLink';
 
 export type CommandStep = () => Promise<CommandResult>;

@@ -1,5 +1,6 @@
 import {createNanoEvents} from 'nanoevents';
 
+import {runCancellableTask} from '../../helpers/async';
 import type {Unsubscribe} from '../../helpers/events';
 import type {CameraConnector, CameraLinkEvents} from '../CameraLink';
 import type {LinkError} from '../LinkError';
@@ -7,7 +8,6 @@ import type {CameraIdentity, DiscoveredCamera} from '../types';
 import {BleSession} from './ble/BleSession';
 import {probeControl} from './ble/probeControl';
 import {scanCameras} from './ble/scanCameras';
-import {runCancellableTask} from './cancellation';
 import {CommandSender} from './commands/CommandSender';
 import {RequestDispatcher} from './commands/RequestDispatcher';
 import {Datalink} from './datalink/Datalink';
@@ -151,7 +151,7 @@ export class OsmoConnector implements CameraConnector {
   private runStep<Result>(
     signal: AbortSignal,
     step: (signal: AbortSignal) => Promise<Result>,
-  ): Promise<Result | null> {
-    return runCancellableTask(step, {signals: [signal, this.lifetime.signal]});
+  ): Promise<Result> {
+    return runCancellableTask(step, [signal, this.lifetime.signal]);
   }
 }

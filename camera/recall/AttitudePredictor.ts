@@ -2,7 +2,7 @@ import {clampValue} from '../../helpers/math';
 import {getAngularDistance} from '../control/gimbal/attitude';
 import {
   FEEDBACK_DELAY_MS,
-  type AttitudeReport,
+  type ReceivedAttitude,
 } from '../control/gimbal/AttitudeMonitor';
 import type {VelocityHistory} from '../control/gimbal/VelocityHistory';
 import type {Attitude} from '../types';
@@ -14,7 +14,7 @@ const MAXIMUM_SPEED_SCALE = 2;
 
 /** Bridges the delay of the attitude reports with the stick commands that they do not show yet. */
 export class AttitudePredictor {
-  private previousReport: AttitudeReport | null = null;
+  private previousReport: ReceivedAttitude | null = null;
   private reportedDegrees = INITIAL_DEGREES;
   private commandedDegrees = INITIAL_DEGREES;
 
@@ -29,8 +29,13 @@ export class AttitudePredictor {
     );
   }
 
+  /** Grows by the rotation that each report should have shown. */
+  getCommandedDegrees(): number {
+    return this.commandedDegrees;
+  }
+
   /** The attitude at which the gimbal would come to rest if the stick were centred now. */
-  predictAttitude(report: AttitudeReport): Attitude {
+  predictAttitude(report: ReceivedAttitude): Attitude {
     this.measureSpeed(report);
     const scale = this.getSpeedScale();
     const rotation = this.history.getRotation(
@@ -43,7 +48,7 @@ export class AttitudePredictor {
     };
   }
 
-  private measureSpeed(report: AttitudeReport): void {
+  private measureSpeed(report: ReceivedAttitude): void {
     const previous = this.previousReport ?? report;
     const {pan, tilt} = this.history.getRotation(
       previous.receivedAtMs - FEEDBACK_DELAY_MS,

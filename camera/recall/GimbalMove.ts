@@ -1,4 +1,4 @@
-import type {AttitudeReport} from '../control/gimbal/AttitudeMonitor';
+import type {ReceivedAttitude} from '../control/gimbal/AttitudeMonitor';
 
 export interface MoveStatus {
   phase: 'moving' | 'arrived' | 'failed';
@@ -9,5 +9,5 @@ export interface MoveStatus {
 /** A strategy that brings the gimbal to one attitude. */
 export interface GimbalMove {
   /** Called at the command rate. Sends the commands that are due. */
-  advanceMove(report: AttitudeReport): MoveStatus;
+  advanceMove(report: ReceivedAttitude): MoveStatus;
 }

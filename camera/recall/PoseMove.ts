@@ -1,5 +1,6 @@
 import type {CameraParts} from '../control/CameraParts';
 import {getAngularDistance} from '../control/gimbal/attitude';
+import type {ReceivedAttitude} from '../control/gimbal/AttitudeMonitor';
 import type {GimbalDriver} from '../control/gimbal/GimbalDriver';
 import {pollUntil} from '../control/pollUntil';
 import type {Attitude, Pose} from '../types';
@@ -11,6 +12,9 @@ import {ZoomRamp} from './ZoomRamp';
 /** A move fails when it exceeds its duration by this margin plus the time per degree. */
 const TIMEOUT_MARGIN_MS = 5000;
 const TIMEOUT_MS_PER_DEGREE = 40;
+/** Noisy reports never rest on the target. Staying this near it for this long also is an arrival. */
+const NEAR_TARGET_DEGREES = 0.5;
+const NEAR_TARGET_DURATION_MS = 1500;
 
 export interface MovePlan {
   strategy: 'timed' | 'closedLoop';
@@ -25,9 +29,11 @@ export class PoseMove {
   private readonly gimbal: GimbalDriver;
   private readonly gimbalMove: GimbalMove;
   private readonly zoomRamp: ZoomRamp;
+  private readonly target: Attitude;
   private readonly startMs = performance.now();
   private readonly durationMs: number;
   private lengthDegrees: number;
+  private nearTargetSinceMs: number;
   private phase: MoveStatus['phase'] = 'moving';
   private progress = 0;
 
@@ -37,6 +43,7 @@ export class PoseMove {
     private readonly onProgress: (progress: number) => void,
   ) {
     this.gimbal = gimbal;
+    this.target = target;
     this.zoomRamp = new ZoomRamp(zoom, target.zoom);
     this.lengthDegrees = getAngularDistance(start, target);
     this.durationMs = Math.max(
@@ -44,6 +51,7 @@ export class PoseMove {
       this.zoomRamp.minimumDurationMs,
     );
     const endMs = this.startMs + this.durationMs;
+    this.nearTargetSinceMs = endMs;
     this.gimbalMove =
       strategy === 'timed'
         ? new TimedMove(gimbal, target, endMs)
@@ -80,7 +88,7 @@ export class PoseMove {
       this.gimbal.centerStick();
       return;
     }
-    const {phase, remainingDegrees} = this.gimbalMove.advanceMove(report);
+    const {phase, remainingDegrees} = this.advanceGimbal(report);
     this.phase = phase;
     // A gimbal that was moving is farther from the target than the start report said.
     this.lengthDegrees = Math.max(this.lengthDegrees, remainingDegrees);
@@ -90,6 +98,18 @@ export class PoseMove {
     );
     this.zoomRamp.advanceRamp(this.progress);
     this.onProgress(this.progress);
+  }
+
+  private advanceGimbal(report: ReceivedAttitude): MoveStatus {
+    const {attitude, receivedAtMs} = report;
+    if (getAngularDistance(attitude, this.target) > NEAR_TARGET_DEGREES) {
+      this.nearTargetSinceMs = Math.max(this.nearTargetSinceMs, receivedAtMs);
+    }
+    if (receivedAtMs - this.nearTargetSinceMs < NEAR_TARGET_DURATION_MS) {
+      return this.gimbalMove.advanceMove(report);
+    }
+    this.gimbal.centerStick();
+    return {phase: 'arrived', remainingDegrees: 0};
   }
 
   /** The elapsed time limits the progress, which paces a move that changes only the zoom. */

@@ -1,5 +1,4 @@
-import {ignoreAbortError} from '../../helpers/async';
-import {throwIfAborted} from '../../helpers/throwIfAborted';
+import {ignoreAbortError, throwIfAborted} from '../../helpers/async';
 import type {RecallOptions, RecallResult} from '../control/CameraControl';
 import type {CameraParts} from '../control/CameraParts';
 import type {Shot} from '../control/shot';

@@ -58,9 +58,10 @@ export class ShotCapture {
     const {gimbal, zoom, pendingSettings} = this.parts;
     const {signal} = this.abortController;
     await pollUntil(() => !this.recall.isRecalling(), {signal});
+    const startMs = performance.now();
     return pollUntil(
       () =>
-        gimbal.isAtRest() &&
+        (gimbal.isAtRest() || gimbal.isSteadySince(startMs)) &&
         zoom.isAtRest() &&
         pendingSettings.areAllChangesConfirmed(),
       {signal, timeoutMs: SETTLE_TIMEOUT_MS},

@@ -1,7 +1,8 @@
 import {getAngularDistance, isSameAttitude} from '../control/gimbal/attitude';
 import {
   FEEDBACK_DELAY_MS,
-  type AttitudeReport,
+  NOISE_DEGREES,
+  type ReceivedAttitude,
 } from '../control/gimbal/AttitudeMonitor';
 import type {GimbalDriver} from '../control/gimbal/GimbalDriver';
 import type {Attitude} from '../types';
@@ -12,7 +13,7 @@ import {planSegment, type Segment} from './planSegment';
 const WAYPOINT_TOLERANCE_DEGREES = 2;
 const STALL_TIMEOUT_MS = 300;
 /** The smallest rotation that the reports show as motion. */
-const DETECTABLE_DEGREES = 0.2;
+const DETECTABLE_DEGREES = NOISE_DEGREES + 0.1;
 /** Counted from the planned end of a segment. */
 const ARRIVAL_TIMEOUT_MS = 1200;
 
@@ -20,7 +21,7 @@ interface SentSegment extends Segment {
   sentAtMs: number;
 }
 
-function hasStalled(segment: SentSegment, report: AttitudeReport): boolean {
+function hasStalled(segment: SentSegment, report: ReceivedAttitude): boolean {
   // With easing, the distance from either end of a segment grows with the square of the time.
   const undetectableMs =
     segment.durationMs *
@@ -45,7 +46,7 @@ export class TimedMove implements GimbalMove {
     private readonly earliestEndMs: number,
   ) {}
 
-  advanceMove(report: AttitudeReport): MoveStatus {
+  advanceMove(report: ReceivedAttitude): MoveStatus {
     if (
       isSameAttitude(report.attitude, this.target) &&
       this.gimbal.isAtRest()
@@ -58,7 +59,7 @@ export class TimedMove implements GimbalMove {
     return this.estimateStatus(report);
   }
 
-  private isSegmentDue(report: AttitudeReport): boolean {
+  private isSegmentDue(report: ReceivedAttitude): boolean {
     const {segment} = this;
     if (segment === null || hasStalled(segment, report)) {
       return true;
@@ -86,7 +87,7 @@ export class TimedMove implements GimbalMove {
     }
   }
 
-  private estimateStatus({attitude}: AttitudeReport): MoveStatus {
+  private estimateStatus({attitude}: ReceivedAttitude): MoveStatus {
     const {segment, target} = this;
     if (segment === null) {
       return {

@@ -7,8 +7,8 @@ import type {
   BleConnectOptions,
   BleTransport,
 } from '../../camera/osmo/ble/BleTransport';
+import {waitUntilSettled} from '../../helpers/async';
 import type {Unsubscribe} from '../../helpers/events';
-import {waitUntilSettled} from '../../helpers/waitUntilSettled';
 import {convertBleError, throwLinkError} from './bleErrors';
 import type {BluetoothRadio} from './BluetoothRadio';
 import {createBleConnection, decodeBase64} from './createBleConnection';

@@ -146,6 +146,30 @@ it('leaves a manual exposure unchanged', async () => {
   });
 });
 
+describe('in manual exposure with automatic ISO', () => {
+  const options = {settings: {exposureMode: 'manual', iso: 'auto'}};
+
+  it('holds the metered ISO and still shows Auto', async () => {
+    const {control, camera} = await setUpLock(options);
+
+    expect(camera.settings.iso).toBe(800);
+    expect(control.getState().isoSetting).toBe('auto');
+  });
+
+  it.each([
+    ['a tap', control => control.focusAtPoint(POINT), 'auto'],
+    ['choosing ISO 200', control => control.setIso(200), 200],
+  ])('ends on %s', async (_title, operateControl, expectedIso) => {
+    const {control, camera} = await setUpLock(options);
+
+    operateControl(control);
+    await advanceTime(200);
+
+    expect(control.getState().aeAfLocked).toBe(false);
+    expect(camera.settings.iso).toBe(expectedIso);
+  });
+});
+
 it('ends when the camera is set to Auto on its own screen', async () => {
   const {control, camera} = await setUpLock();
 

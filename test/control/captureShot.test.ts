@@ -113,3 +113,18 @@ it('returns null, not the last report, when the camera is silent', async () => {
 
   expect(await waitForResult(control.captureShot())).toBeNull();
 });
+
+it('waits for a slow report of the final zoom', async () => {
+  const {control, camera} = await setUpControl({
+    faults: {minimumPushPeriodMs: 2000},
+  });
+  await advanceTime(500);
+  control.setZoomInput(1);
+  await advanceTime(700);
+  control.releaseZoom();
+
+  const shot = await waitForResult(control.captureShot());
+
+  expect(camera.getPose().zoom).toBeGreaterThan(2);
+  expect(shot.zoom).toBeCloseTo(camera.getPose().zoom);
+});

@@ -121,3 +121,71 @@ it('restores the gimbal speed of a recall that a lost link ended, on the next in
 
   expect(camera.settings.gimbalSpeed).toBe('slow');
 });
+
+it('stops a gimbal that missed every stop while its reports still arrived', async () => {
+  const {control, camera} = await setUpControl();
+  control.setStickInput({pan: 0.5, tilt: 0});
+  camera.faults.commands.stopGimbal = 'ignored';
+  control.releaseStick();
+  await advanceTime(500);
+
+  camera.faults.commands = {};
+  await advanceTime(700);
+
+  expect(camera.isAtRest()).toBe(true);
+});
+
+it.each([
+  ['tracking', control => control.startTracking(SUBJECT_BOX)],
+  ['a timed move', control => startRecall(control, {pan: 90}, 4000)],
+])('does not take %s for a missed stop', async (_title, startMotion) => {
+  const {control, commands} = await setUpControl();
+  control.setStickInput({pan: 0.5, tilt: 0});
+  startMotion(control);
+  await advanceTime(500);
+  commands.length = 0;
+
+  await advanceTime(1500);
+
+  expect(getCommandNames(commands)).not.toContain('stopGimbal');
+});
+
+describe('an AE/AF lock that is released during an outage', () => {
+  async function releaseLockInOutage(durationMs) {
+    const simulated = await setUpControl();
+    const {control, transports} = simulated;
+    control.lockAeAf({x: 0.25, y: 0.75});
+    await advanceTime(2500);
+    await runOutage(transports, durationMs, () =>
+      control.focusAtPoint({x: 0.5, y: 0.5}),
+    );
+    return simulated;
+  }
+
+  it.each([
+    ['traffic resumes', 1000, () => {}],
+    ['the link is reopened', 4500, reopenDatalink],
+  ])('restores the modes when %s', async (_title, durationMs, restoreLink) => {
+    const {camera, link} = await releaseLockInOutage(durationMs);
+
+    await restoreLink(link);
+    await advanceTime(300);
+
+    expect(camera.settings).toMatchObject({
+      exposureMode: 'auto',
+      focusMode: 'AF-C',
+    });
+  });
+
+  it('does not restore a mode that the user has replaced', async () => {
+    const {control, camera} = await releaseLockInOutage(1000);
+
+    control.setExposureMode('manual');
+    await advanceTime(300);
+
+    expect(camera.settings).toMatchObject({
+      exposureMode: 'manual',
+      focusMode: 'AF-C',
+    });
+  });
+});

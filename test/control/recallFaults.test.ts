@@ -86,6 +86,19 @@ it.each([
   },
 );
 
+it('gives up before the end stop when the gimbal turns the wrong way', async () => {
+  const {control, camera} = await setUpControl({
+    model: 'Pocket 4',
+    pose: {pan: 90},
+    faults: {stickSpeedScale: -1},
+  });
+
+  const result = await waitForResult(startRecall(control, {pan: 150}));
+
+  expect(result).toBe('missed');
+  expect(camera.gimbal.endStopHitCount).toBe(0);
+});
+
 it('reports a miss, and stays clear of the stop, for a pan in the dead zone', async () => {
   const {control, camera} = await setUpControl();
 

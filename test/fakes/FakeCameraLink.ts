@@ -65,9 +65,12 @@ export class FakeCameraLink implements CameraLink {
   reportTelemetry(changes: Partial<CameraTelemetry>): void {
     this.telemetry = {...this.telemetry, ...changes};
     this.events.emit('telemetry', changes);
-    const {pan, tilt} = this.telemetry;
+    const {pan, tilt, zoom} = this.telemetry;
     if (pan !== null && tilt !== null) {
       this.events.emit('attitude', {pan, tilt});
+    }
+    if (zoom !== null) {
+      this.events.emit('zoomReported');
     }
   }
 

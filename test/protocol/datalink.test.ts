@@ -1,8 +1,10 @@
 import {waitForDelay} from '../../helpers/async';
+import {connectLink} from '../support/connectLink';
 import {
   advanceTime,
   countDecodedPictures,
   createJoinedLink,
+  createLinkFixture,
   createStreamingLink,
   settlePromise,
 } from '../support/linkFixture';
@@ -15,6 +17,15 @@ it.each(['Pocket 4 Pro', 'Pocket 4', 'Pocket 3'])(
     expect(await countDecodedPictures(decoder, 12000)).toBe(300);
   },
 );
+
+it('connects at the minimum BLE MTU to a camera that joins split writes', async () => {
+  const fixture = createLinkFixture({faults: {joinsBleWrites: true}});
+  fixture.transports.conditions.bleMtu = 23;
+
+  const {decoder} = await connectLink(fixture, advanceTime);
+
+  expect(await countDecodedPictures(decoder, 200)).toBe(5);
+});
 
 it('keeps streaming when BLE drops', async () => {
   const {camera, decoder} = await createStreamingLink();

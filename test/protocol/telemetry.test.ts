@@ -1,3 +1,5 @@
+import {Buffer} from 'buffer';
+
 import {INITIAL_TELEMETRY} from '../../camera/telemetry';
 import {
   advanceTime,
@@ -15,6 +17,19 @@ it('emits only the fields that changed', async () => {
   await advanceTime(3000);
 
   expect(onTelemetry.mock.calls).toEqual([[{batteryPct: 81}]]);
+});
+
+it('subscribes again to a key whose subscription was lost', async () => {
+  const fixture = createLinkFixture();
+  fixture.transports.dropNextDatagram(datagram =>
+    Buffer.from(datagram).includes('cam_lens_state'),
+  );
+  const {link} = await connectLink(fixture, advanceTime);
+  expect(link.getTelemetry().zoom).toBeNull();
+
+  await advanceTime(1500);
+
+  expect(link.getTelemetry().zoom).toBe(1);
 });
 
 it.each([

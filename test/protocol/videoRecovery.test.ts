@@ -81,6 +81,20 @@ describe('a lost video datagram', () => {
   });
 });
 
+it('restores the picture within 350 ms of an outage that filled the send window', async () => {
+  const {transports, decoder, steps} = await createSteadyLink({
+    stream: {bitRate: 4000000},
+  });
+  transports.conditions.isOutage = true;
+  await advanceTime(500);
+
+  transports.conditions.isOutage = false;
+  await advanceTime(350);
+
+  expect(await countDecodedPictures(decoder, 200)).toBe(5);
+  expect(steps).toEqual(['request at 0.5 s']);
+});
+
 it('requests a keyframe after a decoder error', async () => {
   const {decoder, steps} = await createSteadyLink();
   decoder.fault = 'rejectsInput';

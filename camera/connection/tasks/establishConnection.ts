@@ -1,3 +1,4 @@
+import {startTimeout} from '../../../helpers/timeout';
 import type {ConnectionError} from '../CameraConnection';
 import {runStep, STEP_TIMEOUT_MS} from '../runStep';
 import {assertStepFailure, StepError} from '../StepError';
@@ -21,12 +22,11 @@ const BUSY_ERRORS: readonly ConnectionError[] = [
  */
 async function pairCamera(context: CameraTaskContext): Promise<void> {
   const {link, target, signal, getState, dispatch} = context;
-  let failureTimer: ReturnType<typeof setTimeout> | undefined;
-  const scheduleFailure = (error: ConnectionError, delayMs: number): void => {
-    clearTimeout(failureTimer);
-    failureTimer = setTimeout(
-      () => dispatch({type: 'errorOccurred', error}),
-      delayMs,
+  let cancelFailure = (): void => {};
+  const scheduleFailure = (error: ConnectionError, timeoutMs: number): void => {
+    cancelFailure();
+    cancelFailure = startTimeout(timeoutMs, () =>
+      dispatch({type: 'errorOccurred', error}),
     );
   };
   const unsubscribe = link.events.on('approvalRequested', () => {
@@ -54,7 +54,7 @@ async function pairCamera(context: CameraTaskContext): Promise<void> {
     dispatch({type: 'pairingAcknowledged'});
     await readCredentials(context);
   } finally {
-    clearTimeout(failureTimer);
+    cancelFailure();
     unsubscribe();
   }
 }

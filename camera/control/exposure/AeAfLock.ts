@@ -18,7 +18,13 @@ import {roundEv} from './stops';
 /** The focus point also moves the metering. This is the time to adapt and report the new exposure. */
 const METERING_DELAY_MS = 1200;
 
-type UserSettings = Pick<CameraTelemetry, 'exposureMode' | 'focusMode' | 'ev'>;
+interface UserSettings
+  extends Pick<CameraTelemetry, 'exposureMode' | 'focusMode' | 'ev'> {
+  /** Present only for automatic ISO in manual exposure. */
+  isoSetting?: 'auto';
+}
+
+type RestoredFeature = 'exposureMode' | 'iso' | 'focusMode';
 
 interface ActiveLock {
   /** Shown in place of the settings that emulate the lock. */
@@ -47,28 +53,46 @@ export class AeAfLock {
   /** Replaces an earlier lock, and meters again. */
   engageLock(point: PicturePoint): void {
     this.releaseLock();
-    const {exposureMode, focusMode, ev} = this.context.publisher.getState();
+    const {exposureMode, focusMode, ev, isoSetting} =
+      this.context.publisher.getState();
     const lock: ActiveLock = {
       userSettings: {exposureMode, focusMode, ev},
       exposure: null,
       abortController: new AbortController(),
     };
+    if (exposureMode === 'manual' && isoSetting === 'auto') {
+      lock.userSettings.isoSetting = isoSetting;
+    }
     this.setLock(lock);
     this.sendLockCommands(lock, point).catch(ignoreAbortError);
   }
 
-  /** Restores the earlier modes in the calling tick, except for `keptMode`, which the caller has just set. */
-  releaseLock(keptMode?: 'exposureMode' | 'focusMode'): void {
+  /** Restores the earlier modes in the calling tick, except for `keptFeature`, which the caller has just set. */
+  releaseLock(keptFeature?: RestoredFeature): void {
     if (this.lock === null) {
       return;
     }
-    const {exposureMode, focusMode} = this.lock.userSettings;
+    const {exposureMode, focusMode, isoSetting} = this.lock.userSettings;
+    const restoreFeature = (
+      feature: RestoredFeature,
+      sendCommand: () => void,
+    ): void => {
+      if (feature !== keptFeature) {
+        sendCommand();
+        this.context.pendingSettings.makeChangePersistent(feature);
+      }
+    };
     this.lock.abortController.abort();
-    if (exposureMode === 'auto' && keptMode !== 'exposureMode') {
-      this.exposure.setExposureMode('auto');
+    if (exposureMode === 'auto') {
+      restoreFeature('exposureMode', () =>
+        this.exposure.setExposureMode('auto'),
+      );
     }
-    if (focusMode === 'AF-C' && keptMode !== 'focusMode') {
-      this.focus.setFocusMode('AF-C');
+    if (isoSetting === 'auto') {
+      restoreFeature('iso', () => this.exposure.setIso('auto'));
+    }
+    if (focusMode === 'AF-C') {
+      restoreFeature('focusMode', () => this.focus.setFocusMode('AF-C'));
     }
     this.setLock(null);
   }
@@ -76,6 +100,11 @@ export class AeAfLock {
   /** Whether the lock replaces automatic exposure, so that the camera's own EV has no effect. */
   isHoldingExposure(): boolean {
     return this.lock?.userSettings.exposureMode === 'auto';
+  }
+
+  /** Whether the lock replaces automatic ISO in manual exposure. */
+  isHoldingIso(): boolean {
+    return this.lock?.userSettings.isoSetting === 'auto';
   }
 
   /** Shifts the shutter by the stops that `ev` differs from the compensation at the time of the lock. */
@@ -107,9 +136,10 @@ export class AeAfLock {
       ],
       lock.abortController.signal,
     );
+    const isMetering = this.isHoldingExposure() || this.isHoldingIso();
     const isLocked =
       !results.some(isRefusal) &&
-      (!this.isHoldingExposure() || (await this.lockExposure(lock)));
+      (!isMetering || (await this.lockExposure(lock)));
     if (!isLocked) {
       this.releaseLock();
       this.context.publisher.publishNotice({type: 'lockFailed'});
@@ -123,6 +153,13 @@ export class AeAfLock {
     const metered = findLockedExposure(link.getTelemetry());
     if (metered === null) {
       return false;
+    }
+    if (this.isHoldingIso()) {
+      const [result] = await runCommandSequence(
+        [() => this.exposure.setIso(metered.iso)],
+        signal,
+      );
+      return !isRefusal(result);
     }
     const results = await runCommandSequence(
       [

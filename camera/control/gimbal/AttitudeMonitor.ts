@@ -1,53 +1,64 @@
-import type {CameraLink} from '../../CameraLink';
 import type {Attitude} from '../../types';
-import {isSameAttitude} from './attitude';
+import {getAngularDistance} from './attitude';
 
 /** From a command to the first report that shows it: telemetry latency, motor lag and a margin. */
 export const FEEDBACK_DELAY_MS = 400;
+/** Two reports of a gimbal at rest differ by up to this when each axis jitters by ±0.1°. */
+export const NOISE_DEGREES = 0.3;
+/** The attitude refers to the handle, so it wanders by up to this while the camera is hand-held. */
+const HAND_SHAKE_DEGREES = 3;
 
 const MAXIMUM_REPORT_AGE_MS = 500;
 
-export interface AttitudeReport {
+interface AttitudeSample {
   /** With the pan unwrapped. */
   attitude: Attitude;
   receivedAtMs: number;
-  /** When the last report that showed motion was received. */
+}
+
+export interface ReceivedAttitude extends AttitudeSample {
+  /** When the reports last changed by more than NOISE_DEGREES. */
   changedAtMs: number;
+  /** When the reports last changed by more than HAND_SHAKE_DEGREES. */
+  turnedAtMs: number;
+}
+
+/** Samples are compared with the last change, not with their predecessor, so a slow drift counts as motion. */
+function selectLastChange(
+  lastChange: AttitudeSample | null,
+  sample: AttitudeSample,
+  toleranceDegrees: number,
+): AttitudeSample {
+  return lastChange &&
+    getAngularDistance(lastChange.attitude, sample.attitude) <= toleranceDegrees
+    ? lastChange
+    : sample;
 }
 
 /** Keeps the latest attitude report. */
 export class AttitudeMonitor {
-  private report: AttitudeReport | null = null;
-  /** Reports are compared with this, not with their predecessor, so that a slow drift counts as motion. */
-  private lastChange: {attitude: Attitude; atMs: number} | null = null;
+  private report: ReceivedAttitude | null = null;
+  private lastChange: AttitudeSample | null = null;
+  private lastTurn: AttitudeSample | null = null;
 
-  constructor(link: CameraLink) {
-    link.events.on('attitude', ({pan, tilt}) =>
-      this.recordReport({pan: link.getGimbalProfile().unwrapPan(pan), tilt}),
-    );
+  recordAttitude(attitude: Attitude): ReceivedAttitude {
+    const sample = {attitude, receivedAtMs: performance.now()};
+    this.lastChange = selectLastChange(this.lastChange, sample, NOISE_DEGREES);
+    this.lastTurn = selectLastChange(this.lastTurn, sample, HAND_SHAKE_DEGREES);
+    this.report = {
+      ...sample,
+      changedAtMs: this.lastChange.receivedAtMs,
+      turnedAtMs: this.lastTurn.receivedAtMs,
+    };
+    return this.report;
   }
 
   /** Null when the latest report is too old to steer by. */
-  getReport(): AttitudeReport | null {
+  getReport(): ReceivedAttitude | null {
     const {report} = this;
     return report &&
       performance.now() - report.receivedAtMs <= MAXIMUM_REPORT_AGE_MS
       ? report
       : null;
-  }
-
-  private recordReport(attitude: Attitude): void {
-    const nowMs = performance.now();
-    if (
-      !this.lastChange ||
-      !isSameAttitude(attitude, this.lastChange.attitude)
-    ) {
-      this.lastChange = {attitude, atMs: nowMs};
-    }
-    this.report = {
-      attitude,
-      receivedAtMs: nowMs,
-      changedAtMs: this.lastChange.atMs,
-    };
   }
 }

@@ -5,13 +5,15 @@ import {StopRepeater} from '../StopRepeater';
 import {
   AttitudeMonitor,
   FEEDBACK_DELAY_MS,
-  type AttitudeReport,
+  type ReceivedAttitude,
 } from './AttitudeMonitor';
 import {getSpeedForDeflection} from './stickSpeed';
+import {StopWatchdog} from './StopWatchdog';
 import {VelocityHistory} from './VelocityHistory';
 
 /** Three reports, 100 ms apart, with a margin for jitter. */
 const REST_DURATION_MS = 180;
+const STEADY_DURATION_MS = 1500;
 
 /**
  * Sends every command that moves the gimbal, and so knows the motion that the late attitude
@@ -20,24 +22,24 @@ const REST_DURATION_MS = 180;
 export class GimbalDriver {
   /** Of the stick commands, by the profile's speed table. */
   readonly velocityHistory = new VelocityHistory();
-  private readonly monitor: AttitudeMonitor;
-  private readonly stopRepeater = new StopRepeater(() =>
-    this.link.stopGimbal(),
-  );
+  private readonly monitor = new AttitudeMonitor();
+  private readonly watchdog = new StopWatchdog();
+  private readonly stopRepeater: StopRepeater;
   /** Stick input does not end these repeats, since a timed move may override the stick. */
-  private readonly interruptRepeater = new StopRepeater(() =>
-    this.link.interruptMove(),
-  );
+  private readonly interruptRepeater: StopRepeater;
   private motionEndMs = -Infinity;
   private timedMoveEndMs = -Infinity;
   private isTimedMoveCancelled = false;
 
   constructor(private readonly link: CameraLink) {
-    this.monitor = new AttitudeMonitor(link);
+    this.stopRepeater = new StopRepeater(link, () => link.stopGimbal());
+    this.interruptRepeater = new StopRepeater(link, () => link.interruptMove());
+    link.events.on('attitude', attitude => this.handleAttitude(attitude));
   }
 
   sendStick(deflection: StickDeflection): void {
     this.stopRepeater.cancelRepeats();
+    this.watchdog.recordDeflection();
     this.link.sendStick(deflection);
     this.motionEndMs = Infinity;
     const {stickSpeeds} = this.link.getGimbalProfile();
@@ -76,6 +78,11 @@ export class GimbalDriver {
     return this.link.recenterGimbal();
   }
 
+  /** Call it when tracking starts, so that its motion is not taken for a missed stop. */
+  expectTracking(): void {
+    this.watchdog.disarm();
+  }
+
   stopGimbal(): void {
     this.motionEndMs = Math.min(this.motionEndMs, performance.now());
     this.isTimedMoveCancelled = true;
@@ -85,13 +92,14 @@ export class GimbalDriver {
   /** Makes up for lost stops. A timed move that was not cancelled continues. */
   resendStops(): void {
     this.stopRepeater.sendStops();
+    this.watchdog.recordStop();
     this.velocityHistory.recordVelocity({pan: 0, tilt: 0});
     if (this.isTimedMoveCancelled && performance.now() < this.timedMoveEndMs) {
       this.interruptRepeater.sendStops();
     }
   }
 
-  getReport(): AttitudeReport | null {
+  getReport(): ReceivedAttitude | null {
     return this.monitor.getReport();
   }
 
@@ -105,7 +113,26 @@ export class GimbalDriver {
     );
   }
 
+  /** Whether the reports since `startMs` show no more than the shake of a hand-held camera. */
+  isSteadySince(startMs: number): boolean {
+    const report = this.getReport();
+    return (
+      report !== null &&
+      report.receivedAtMs - STEADY_DURATION_MS >=
+        Math.max(startMs, this.motionEndMs, report.turnedAtMs)
+    );
+  }
+
+  private handleAttitude({pan, tilt}: Attitude): void {
+    const {unwrapPan} = this.link.getGimbalProfile();
+    const report = this.monitor.recordAttitude({pan: unwrapPan(pan), tilt});
+    if (this.watchdog.isStopMissed(report)) {
+      this.link.stopGimbal();
+    }
+  }
+
   private cancelAllRepeats(): void {
+    this.watchdog.disarm();
     this.stopRepeater.cancelRepeats();
     this.interruptRepeater.cancelRepeats();
   }

@@ -1,7 +1,8 @@
+import {startTimeout} from '../../../helpers/timeout';
 import type {CameraLink, CommandResult} from '../../CameraLink';
 import type {CameraTelemetry} from '../../telemetry';
 import type {CameraFeature} from '../CameraControl';
-import {isRefusal} from '../commandResult';
+import {isAnswered, isRefusal} from '../commandResult';
 import type {FeatureSupport} from './FeatureSupport';
 import type {StatePublisher} from './StatePublisher';
 
@@ -18,7 +19,7 @@ interface SettingChange {
 
 interface PendingChange extends SettingChange {
   wasConfirmed: boolean;
-  timer: ReturnType<typeof setTimeout>;
+  cancelTimeout: () => void;
 }
 
 /**
@@ -28,6 +29,7 @@ interface PendingChange extends SettingChange {
  */
 export class PendingSettings {
   private readonly changes = new Map<CameraFeature, PendingChange>();
+  private readonly persistentChanges = new Map<CameraFeature, SettingChange>();
 
   constructor(
     private readonly link: CameraLink,
@@ -50,11 +52,32 @@ export class PendingSettings {
     const reply = change.sendCommand();
     const pendingChange = this.addChange(change);
     const result = await reply;
+    if (
+      isAnswered(result) &&
+      this.persistentChanges.get(feature) === pendingChange
+    ) {
+      this.persistentChanges.delete(feature);
+    }
     if (isRefusal(result) && this.changes.get(feature) === pendingChange) {
       this.discardChange(feature);
       this.features.reportResult(feature, result);
     }
     return result;
+  }
+
+  /** Has the pending change of `feature` resent after each outage, until it is answered or replaced. */
+  makeChangePersistent(feature: CameraFeature): void {
+    const change = this.changes.get(feature);
+    if (change) {
+      this.persistentChanges.set(feature, change);
+    }
+  }
+
+  resendPersistentChanges(): void {
+    for (const change of [...this.persistentChanges.values()]) {
+      this.applyChange(change);
+      this.makeChangePersistent(change.feature);
+    }
   }
 
   areAllChangesConfirmed(): boolean {
@@ -65,23 +88,24 @@ export class PendingSettings {
   }
 
   discardChange(feature: CameraFeature): void {
-    clearTimeout(this.changes.get(feature)?.timer);
+    this.changes.get(feature)?.cancelTimeout();
     this.changes.delete(feature);
     this.publishChanges();
   }
 
   discardAllChanges(): void {
+    this.persistentChanges.clear();
     this.changes.forEach(({feature}) => this.discardChange(feature));
   }
 
   private addChange(change: SettingChange): PendingChange {
-    clearTimeout(this.changes.get(change.feature)?.timer);
+    this.changes.get(change.feature)?.cancelTimeout();
+    this.persistentChanges.delete(change.feature);
     const pendingChange: PendingChange = {
       ...change,
       wasConfirmed: false,
-      timer: setTimeout(
-        () => this.expireChange(pendingChange),
-        CONFIRMATION_TIMEOUT_MS,
+      cancelTimeout: startTimeout(CONFIRMATION_TIMEOUT_MS, () =>
+        this.expireChange(pendingChange),
       ),
     };
     this.changes.set(change.feature, pendingChange);

@@ -7,8 +7,8 @@ import {StopRepeater} from '../StopRepeater';
 
 /** About one step of the camera's zoom position. */
 const ZOOM_TOLERANCE = 0.005;
-/** The zoom is reported every 400 ms, so this spans one lost report. */
-const REST_DURATION_MS = 900;
+/** A report this long after the last target or change shows the final zoom. */
+const REST_DURATION_MS = 500;
 
 /** One gesture or one recall. */
 interface ZoomMove {
@@ -24,9 +24,7 @@ function isSameZoom(first: number | null, second: number): boolean {
 
 /** Sends absolute zoom targets within the camera's limits, and explains a limit once per move. */
 export class ZoomDriver {
-  private readonly stopRepeater = new StopRepeater(() =>
-    this.context.link.stopZoom(),
-  );
+  private readonly stopRepeater: StopRepeater;
   private move: ZoomMove = {
     reportedStartZoom: null,
     isRefused: false,
@@ -34,9 +32,15 @@ export class ZoomDriver {
   };
   private lastTarget = ZOOM_RANGE.minimum;
   private lastActivityMs = -Infinity;
+  private lastReportMs = -Infinity;
 
   constructor(private readonly context: ControlContext) {
-    context.link.events.on('telemetry', ({zoom}) => {
+    const {link} = context;
+    this.stopRepeater = new StopRepeater(link, () => link.stopZoom());
+    link.events.on('zoomReported', () => {
+      this.lastReportMs = performance.now();
+    });
+    link.events.on('telemetry', ({zoom}) => {
       if (zoom !== undefined) {
         this.lastActivityMs = performance.now();
       }
@@ -91,7 +95,7 @@ export class ZoomDriver {
   isAtRest(): boolean {
     return (
       this.isReportedZoom(this.lastTarget) ||
-      performance.now() - this.lastActivityMs >= REST_DURATION_MS
+      this.lastReportMs > this.lastActivityMs + REST_DURATION_MS
     );
   }
 

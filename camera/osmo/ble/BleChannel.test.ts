@@ -52,7 +52,7 @@ it('joins a frame that spans notifications', async () => {
 
 it('sends the keepalive on a notification while timers are paused', async () => {
   const {channel, sendNotification, writtenPayloads} = await openChannel();
-  channel.scheduleKeepalive();
+  channel.startKeepalive();
   advanceWithPausedTimers(1000);
 
   sendNotification(PUSH_HEX);

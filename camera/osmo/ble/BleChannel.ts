@@ -1,8 +1,8 @@
 import {createNanoEvents} from 'nanoevents';
 
-import {waitForDelay} from '../../../helpers/async';
+import {waitForDelay, waitForPromise} from '../../../helpers/async';
 import {concatenateBytes} from '../../../helpers/bytes';
-import {waitForPromise} from '../cancellation';
+import {startRateLoop} from '../../../helpers/rateLoop';
 import type {DumlChannel, DumlChannelEvents} from '../duml/DumlChannel';
 import type {DumlFrame} from '../duml/frame';
 import type {DumlRequest} from '../duml/request';
@@ -37,8 +37,6 @@ export class BleChannel implements DumlChannel {
   readonly closeSignal = this.lifetime.signal;
   private readonly queue: BleWriteQueue;
   private nextSequence = 0;
-  private nextKeepaliveAtMs = Infinity;
-  private keepaliveTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly connection: BleConnection,
@@ -78,13 +76,13 @@ export class BleChannel implements DumlChannel {
     return false;
   }
 
-  scheduleKeepalive(): void {
-    clearTimeout(this.keepaliveTimer);
-    this.nextKeepaliveAtMs = performance.now() + KEEPALIVE_INTERVAL_MS;
-    this.keepaliveTimer = setTimeout(
-      () => this.sendKeepalive(),
+  startKeepalive(): void {
+    const stopKeepalive = startRateLoop(
       KEEPALIVE_INTERVAL_MS,
+      () => this.sendRequest(KEEPALIVE_REQUEST),
+      onWakeup => this.events.on('frame', onWakeup),
     );
+    this.events.on('close', stopKeepalive);
   }
 
   discardQueuedValues(): void {
@@ -93,7 +91,6 @@ export class BleChannel implements DumlChannel {
 
   /** Ends the channel at once, and resolves when the queued commands are written and BLE is closed. */
   close(): Promise<void> {
-    clearTimeout(this.keepaliveTimer);
     this.lifetime.abort();
     this.events.emit('close');
     return new Promise(resolve =>
@@ -110,11 +107,6 @@ export class BleChannel implements DumlChannel {
     this.close();
   }
 
-  private sendKeepalive(): void {
-    this.scheduleKeepalive();
-    this.sendRequest(KEEPALIVE_REQUEST);
-  }
-
   private writeValue(value: Uint8Array): void {
     this.connection
       .writeWithoutResponse(WRITE_CHARACTERISTIC, value)
@@ -129,7 +121,8 @@ export class BleChannel implements DumlChannel {
       );
       bufferedBytes = remainder;
       frames.forEach(frame => this.handleFrame(frame));
-      this.runOverdueTimers();
+      // Android pauses the queue's timer under system dialogs and in the background.
+      this.queue.writeIfDue();
     });
   }
 
@@ -141,16 +134,5 @@ export class BleChannel implements DumlChannel {
       this.sendRequest(APPROVAL_REPLY, frame.sequence);
     }
     this.events.emit('frame', frame);
-  }
-
-  /** Android pauses timers under system dialogs and in the background, but delivers notifications. */
-  private runOverdueTimers(): void {
-    if (
-      !this.closeSignal.aborted &&
-      performance.now() >= this.nextKeepaliveAtMs
-    ) {
-      this.sendKeepalive();
-    }
-    this.queue.writeIfDue();
   }
 }

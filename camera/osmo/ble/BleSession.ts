@@ -1,10 +1,11 @@
 import {
   AbortError,
+  runCancellableTask,
+  runWithTimeout,
   waitForDelay,
-  type WaitOptions,
+  waitForPromise,
 } from '../../../helpers/async';
 import {LinkError, type LinkErrorCode} from '../../LinkError';
-import {runCancellableTask, waitForPromise} from '../cancellation';
 import type {WifiCredentials} from '../datalink/network';
 import type {DumlFrame} from '../duml/frame';
 import type {LinkEmitter} from '../LinkEmitter';
@@ -16,10 +17,6 @@ import {requestPairing} from './requestPairing';
 const CREDENTIALS_TIMEOUT_MS = 12000;
 const PAIRING_RETRY_COUNT = 2;
 const PAIRING_RETRY_DELAY_MS = 3000;
-
-interface ChannelTaskOptions extends WaitOptions {
-  disconnectCode: LinkErrorCode;
-}
 
 /** The BLE steps of a connection: connect, pair and read the Wi-Fi credentials. */
 export class BleSession {
@@ -55,17 +52,17 @@ export class BleSession {
       throw new LinkError('cameraBusy', 'The camera refused pairing');
     }
     this.isPaired = true;
-    this.channel.scheduleKeepalive();
+    this.channel.startKeepalive();
     this.events.emit('log', 'Pairing approved');
   }
 
   /** Resolves with null when the camera withholds the credentials or never has them ready. */
   readCredentials(signal: AbortSignal): Promise<WifiCredentials | null> {
-    return this.runOnChannel(readCredentials, {
-      signal,
-      timeoutMs: CREDENTIALS_TIMEOUT_MS,
-      disconnectCode: 'bluetoothFailed',
-    });
+    return runWithTimeout(
+      taskSignal =>
+        this.runOnChannel(readCredentials, taskSignal, 'bluetoothFailed'),
+      {signal, timeoutMs: CREDENTIALS_TIMEOUT_MS},
+    );
   }
 
   /** Queued stops and settings are still written before the connection closes. */
@@ -94,7 +91,8 @@ export class BleSession {
     this.events.emit('log', 'BLE connected');
     await this.runOnChannel(
       (openChannel, taskSignal) => openChannel.enableNotifications(taskSignal),
-      {signal, disconnectCode: 'cameraBusy'},
+      signal,
+      'cameraBusy',
     );
   }
 
@@ -115,12 +113,13 @@ export class BleSession {
   private attemptPairing(
     pairingId: string,
     signal: AbortSignal,
-  ): Promise<boolean | null> {
+  ): Promise<boolean> {
     const handlePrompt = (): void => this.events.emit('approvalRequested');
     return this.runOnChannel(
       (channel, taskSignal) =>
         requestPairing(channel, pairingId, handlePrompt, taskSignal),
-      {signal, disconnectCode: 'cameraBusy'},
+      signal,
+      'cameraBusy',
     );
   }
 
@@ -144,20 +143,21 @@ export class BleSession {
     return false;
   }
 
-  /** Resolves with null after `timeoutMs`. Rejects with `disconnectCode` when BLE is or goes down. */
+  /** Rejects with `disconnectCode` when BLE is or goes down. */
   private async runOnChannel<Result>(
     task: (channel: BleChannel, signal: AbortSignal) => Promise<Result>,
-    {signal, timeoutMs, disconnectCode}: ChannelTaskOptions,
-  ): Promise<Result | null> {
+    signal: AbortSignal,
+    disconnectCode: LinkErrorCode,
+  ): Promise<Result> {
     const {channel} = this;
     if (!channel) {
       throw new LinkError(disconnectCode, 'BLE is not connected');
     }
     try {
-      return await runCancellableTask(taskSignal => task(channel, taskSignal), {
-        signals: [signal, channel.closeSignal],
-        timeoutMs,
-      });
+      return await runCancellableTask(
+        taskSignal => task(channel, taskSignal),
+        [signal, channel.closeSignal],
+      );
     } catch (error) {
       throw channel.closeSignal.aborted && !signal.aborted
         ? new LinkError(disconnectCode, 'The camera closed the BLE connection')

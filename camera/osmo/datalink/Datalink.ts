@@ -1,9 +1,14 @@
 import {createNanoEvents} from 'nanoevents';
 
-import {ignoreAbortError, waitForDelay} from '../../../helpers/async';
-import {throwIfAborted} from '../../../helpers/throwIfAborted';
+import {
+  ignoreAbortError,
+  runCancellableTask,
+  runWithTimeout,
+  throwIfAborted,
+  waitForDelay,
+  waitForPromise,
+} from '../../../helpers/async';
 import {LinkError} from '../../LinkError';
-import {runCancellableTask, waitForPromise} from '../cancellation';
 import type {LinkEmitter} from '../LinkEmitter';
 import type {OsmoTransports} from '../OsmoTransports';
 import type {HandshakeResult} from './ReceiveState';
@@ -54,9 +59,10 @@ export class Datalink {
     this.pairingId = pairingId;
     const {signal: closeSignal} = this.lifetime;
     try {
-      await runCancellableTask(taskSignal => this.connectOrThrow(taskSignal), {
-        signals: [signal, closeSignal],
-      });
+      await runCancellableTask(
+        taskSignal => this.connectOrThrow(taskSignal),
+        [signal, closeSignal],
+      );
     } catch (error) {
       if (!closeSignal.aborted) {
         this.close();
@@ -129,17 +135,17 @@ export class Datalink {
     signal: AbortSignal,
     timeoutMs: number,
   ): Promise<AttemptResult> {
-    let lastResult: AttemptResult = 'noDatagrams';
-    const channel = await runCancellableTask(
+    let lastFailure: AttemptResult = 'noDatagrams';
+    const channel = await runWithTimeout(
       async taskSignal => {
         for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs *= 2) {
           const result = await attemptConnection(taskSignal);
           throwIfAborted(taskSignal);
-          lastResult = result;
-          this.linkEvents.emit('log', `Handshake result: ${lastResult}`);
-          if (lastResult === 'connected') {
+          this.linkEvents.emit('log', `Handshake result: ${result}`);
+          if (result === 'connected') {
             return this.channel;
           }
+          lastFailure = result;
           this.closeChannel();
           await waitForDelay(
             Math.min(delayMs, MAXIMUM_RETRY_DELAY_MS),
@@ -147,12 +153,13 @@ export class Datalink {
           );
         }
       },
-      {signals: [signal], timeoutMs},
+      {signal, timeoutMs},
     );
-    if (channel) {
-      await this.registerChannel(channel, signal);
+    if (!channel) {
+      return lastFailure;
     }
-    return lastResult;
+    await this.registerChannel(channel, signal);
+    return 'connected';
   }
 
   private async attemptHandshake(signal: AbortSignal): Promise<AttemptResult> {

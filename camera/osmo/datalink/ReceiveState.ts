@@ -4,7 +4,16 @@ import {
   type CameraWindow,
   type StreamCursors,
 } from './datagram';
-import {selectNewerSequence} from './sequence';
+import {
+  selectNewerSequence,
+  SEQUENCE_STEP,
+  subtractSequences,
+} from './sequence';
+
+/** Five pictures, so that no video datagram can still be in flight. */
+const VIDEO_SILENCE_MS = 200;
+/** Twice the send window that the handshake proposes. */
+const MAXIMUM_LOST_DISTANCE = 200 * SEQUENCE_STEP;
 
 export type HandshakeResult = 'connected' | 'connectionHeld' | 'noDatagrams';
 
@@ -13,6 +22,7 @@ export class ReceiveState {
   private hasHandshakeReply = false;
   private firstWindow: CameraWindow | null = null;
   private videoCursor: number | null = null;
+  private lastVideoAtMs = Infinity;
   private replyCursor: number | null = null;
   private commandCursor: number | null = null;
 
@@ -24,6 +34,7 @@ export class ReceiveState {
 
   recordVideo(sequence: number): void {
     this.videoCursor = selectNewerSequence(this.videoCursor, sequence);
+    this.lastVideoAtMs = performance.now();
   }
 
   recordReply(sequence: number): void {
@@ -39,6 +50,7 @@ export class ReceiveState {
     if (cameraWindow && this.firstWindow) {
       this.recordReply(cameraWindow.reply);
       this.commandCursor = cameraWindow.command;
+      this.skipLostVideo(cameraWindow.video);
     }
   }
 
@@ -63,5 +75,22 @@ export class ReceiveState {
       reply: this.replyCursor ?? this.baseSequence,
       command: this.commandCursor ?? this.baseSequence,
     };
+  }
+
+  /**
+   * When a whole send window is lost, the camera waits for an ACK of datagrams that it never
+   * resends. Acknowledging its `lastSentSequence` restarts the video.
+   */
+  private skipLostVideo(lastSentSequence: number): void {
+    if (performance.now() - this.lastVideoAtMs < VIDEO_SILENCE_MS) {
+      return;
+    }
+    const distance = subtractSequences(
+      lastSentSequence,
+      this.getCursors().video,
+    );
+    if (distance > 0 && distance <= MAXIMUM_LOST_DISTANCE) {
+      this.videoCursor = lastSentSequence;
+    }
   }
 }

@@ -1,6 +1,5 @@
-import {waitForDelay} from '../../../helpers/async';
+import {waitForDelay, waitForPromise} from '../../../helpers/async';
 import {createPairingRequest} from '../ble/sessionMessages';
-import {waitForPromise} from '../cancellation';
 import {encodeRequest} from '../duml/request';
 import type {CameraAddress, SocketFactory, TcpSocket} from './network';
 

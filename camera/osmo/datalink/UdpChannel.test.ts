@@ -138,6 +138,22 @@ describe('ACK', () => {
       `22800010000004b6${blocks.join('')}0000`,
     );
   });
+
+  it.each([
+    ['skips video that was sent and never arrived', 200, '2813', '2813'],
+    ['does not skip video that can be in flight', 199, '2813', '0810'],
+    ['does not skip more than two send windows', 200, '5016', '0810'],
+    ['does not follow a stale video window', 200, '0010', '0810'],
+  ])('%s', (_, videoSilenceMs, lastSentSequence, expectedCursor) => {
+    const {channel, receiveDatagram, sentDatagrams} = createStubUdpChannel();
+    receiveDatagram(createVideo(0x1008));
+    jest.advanceTimersByTime(videoSilenceMs);
+    receiveDatagram(createWindow({video: lastSentSequence}));
+
+    channel.sendAck();
+
+    expect(formatHex(sentDatagrams[0].subarray(10, 12))).toBe(expectedCursor);
+  });
 });
 
 it('advances the transport sequence, the command counter and the DUML sequence', () => {

@@ -28,6 +28,8 @@ const OUTAGE_THRESHOLD_MS = 225;
 export const SILENCE_TIMEOUT_MS = 2000;
 
 interface UdpChannelEvents extends DumlChannelEvents {
+  /** Follows the events that the datagram's contents caused. */
+  datagram: () => void;
   handshakeResult: (result: HandshakeResult) => void;
   videoFragment: (sequence: number, data: Uint8Array) => void;
   outageEnd: () => void;
@@ -53,7 +55,7 @@ export class UdpChannel implements DumlChannel {
   private nextDumlSequence = FIRST_DUML_SEQUENCE;
   /** Counted in ACK ticks, so that a blocked or paused JS thread does not look like a silent camera. */
   private silenceMs = 0;
-  private stopAckLoop: (() => void) | null = null;
+  private lastDatagramAtMs = performance.now();
 
   /** Throws LinkError `socketFailed`. */
   constructor(sockets: SocketFactory, address: CameraAddress) {
@@ -84,13 +86,15 @@ export class UdpChannel implements DumlChannel {
   }
 
   startAckLoop(): void {
-    this.stopAckLoop = startRateLoop(ACK_INTERVAL_MS, () => {
-      this.sendAck();
-      this.silenceMs += ACK_INTERVAL_MS;
-      if (this.silenceMs >= SILENCE_TIMEOUT_MS) {
-        this.events.emit('silenceTimeout');
-      }
-    });
+    this.repeatUntilClosed(ACK_INTERVAL_MS, () => this.runAckTick());
+  }
+
+  /** Continues while timers are paused, because the video stops without ACKs and heartbeats. */
+  repeatUntilClosed(periodMs: number, onTick: () => void): void {
+    const stopLoop = startRateLoop(periodMs, onTick, onWakeup =>
+      this.events.on('datagram', onWakeup),
+    );
+    this.events.on('close', stopLoop);
   }
 
   sendAck(): void {
@@ -118,19 +122,27 @@ export class UdpChannel implements DumlChannel {
     return getNextSequence(this.received.getInitialVideoCursor());
   }
 
-  isInOutage(): boolean {
-    return this.silenceMs >= OUTAGE_THRESHOLD_MS;
+  /** False during an outage, and after a JS stall until the queued datagrams are delivered. */
+  hasRecentDatagram(): boolean {
+    return performance.now() - this.lastDatagramAtMs < OUTAGE_THRESHOLD_MS;
   }
 
   canRetransmit(): boolean {
-    return !this.isInOutage();
+    return this.hasRecentDatagram();
   }
 
   close(): void {
-    this.stopAckLoop?.();
     this.socket?.close();
     this.socket = null;
     this.events.emit('close');
+  }
+
+  private runAckTick(): void {
+    this.sendAck();
+    this.silenceMs += ACK_INTERVAL_MS;
+    if (this.silenceMs >= SILENCE_TIMEOUT_MS) {
+      this.events.emit('silenceTimeout');
+    }
   }
 
   private handleDatagram(datagram: Uint8Array): void {
@@ -138,8 +150,9 @@ export class UdpChannel implements DumlChannel {
     if (header?.connectionId !== this.connectionId) {
       return;
     }
-    const wasInOutage = this.isInOutage();
+    const wasInOutage = this.silenceMs >= OUTAGE_THRESHOLD_MS;
     this.silenceMs = 0;
+    this.lastDatagramAtMs = performance.now();
     if (wasInOutage) {
       this.events.emit('outageEnd');
     }
@@ -166,6 +179,7 @@ export class UdpChannel implements DumlChannel {
         this.emitFrames(datagram);
         break;
     }
+    this.events.emit('datagram');
   }
 
   private emitHandshakeResult(): void {

@@ -1,6 +1,9 @@
-import {waitForDelay} from '../../../helpers/async';
+import {
+  runWithTimeout,
+  waitForDelay,
+  waitForPromise,
+} from '../../../helpers/async';
 import {LinkError, type LinkErrorCode} from '../../LinkError';
-import {runCancellableTask, waitForPromise} from '../cancellation';
 import type {LinkEmitter} from '../LinkEmitter';
 import type {WifiClient, WifiCredentials} from './network';
 
@@ -46,12 +49,9 @@ export class WifiSession {
     }
     this.activeSsid = credentials.ssid;
     const result =
-      (await runCancellableTask(
+      (await runWithTimeout(
         taskSignal => this.joinWhenFound(credentials, taskSignal),
-        {
-          signals: [signal],
-          timeoutMs: JOIN_TIMEOUT_MS,
-        },
+        {signal, timeoutMs: JOIN_TIMEOUT_MS},
       )) ?? 'wifiNotFound';
     this.areCredentialsConfirmed = result === 'joined';
     if (result !== 'joined' && result !== 'wifiUnconfirmed') {

@@ -1,11 +1,18 @@
-import {startRateLoop} from '../../../helpers/rateLoop';
 import {encodeText, encodeZeros} from '../duml/fields';
-import {ADDRESS, createRequest, FLAGS} from '../duml/request';
-import {createSubscriptionRequests} from '../telemetry/subscriptions';
+import {ADDRESS, createRequest, FLAGS, getCommand} from '../duml/request';
+import {
+  createSubscriptionRequests,
+  parseSubscriptionPush,
+  SUBSCRIPTION_COMMAND,
+} from '../telemetry/subscriptions';
+import {PARSED_SUBSCRIPTION_KEYS} from '../telemetry/TelemetryState';
 import type {UdpChannel} from './UdpChannel';
 
 /** The camera stops the video after 8 to 10 s without a heartbeat. */
 const HEARTBEAT_INTERVAL_MS = 1000;
+/** Longer than the period of the slowest push. */
+const RESUBSCRIBE_INTERVAL_MS = 2500;
+const RESUBSCRIBE_COUNT = 3;
 
 const DEVICE_INFO_REQUEST = createRequest(
   ADDRESS.appRegistration,
@@ -34,7 +41,7 @@ const GIMBAL_REGISTRATION_REQUEST = createRequest(
 );
 
 /** The list that is proven on hardware, of which the app reads only some keys. */
-const SUBSCRIPTION_REQUESTS = createSubscriptionRequests([
+const SUBSCRIPTION_KEYS = [
   'camcap_mode_profile',
   'camcap_video_format',
   'camcap_fov',
@@ -52,7 +59,13 @@ const SUBSCRIPTION_REQUESTS = createSubscriptionRequests([
   'cam_lens_state',
   'cam_fov',
   'cam_audio_status_v2',
-]);
+];
+const SUBSCRIPTION_REQUESTS = createSubscriptionRequests(SUBSCRIPTION_KEYS);
+
+/** The capability lists are optional: the model's defaults replace them. */
+const REQUIRED_KEYS = PARSED_SUBSCRIPTION_KEYS.filter(
+  key => !key.startsWith('camcap_'),
+);
 
 const REGISTRATION_STEPS = [
   [DEVICE_INFO_REQUEST],
@@ -67,6 +80,31 @@ export const RENEW_REGISTRATION_REQUESTS = [
   HEARTBEAT_REQUEST,
 ];
 
+/** One lost subscription would leave its values, such as the zoom, unknown until the next handshake. */
+function resendLostSubscriptions(channel: UdpChannel): void {
+  const missingKeys = new Set(REQUIRED_KEYS);
+  const unsubscribe = channel.events.on('frame', frame => {
+    const push =
+      getCommand(frame) === SUBSCRIPTION_COMMAND &&
+      parseSubscriptionPush(frame.payload);
+    if (push) {
+      missingKeys.delete(push.key);
+    }
+  });
+  let resendCount = 0;
+  channel.repeatUntilClosed(RESUBSCRIBE_INTERVAL_MS, () => {
+    for (const key of missingKeys) {
+      channel.sendRequest(
+        SUBSCRIPTION_REQUESTS[SUBSCRIPTION_KEYS.indexOf(key)],
+      );
+    }
+    if (++resendCount === RESUBSCRIBE_COUNT) {
+      missingKeys.clear();
+      unsubscribe();
+    }
+  });
+}
+
 /** Registers and subscribes, then sends the heartbeat until `channel` closes. */
 export function registerApp(channel: UdpChannel): void {
   channel.sendAck();
@@ -74,8 +112,8 @@ export function registerApp(channel: UdpChannel): void {
     requests.forEach(request => channel.sendRequest(request));
     channel.sendAck();
   }
-  const stopHeartbeat = startRateLoop(HEARTBEAT_INTERVAL_MS, () =>
+  channel.repeatUntilClosed(HEARTBEAT_INTERVAL_MS, () =>
     channel.sendRequest(HEARTBEAT_REQUEST),
   );
-  channel.events.on('close', stopHeartbeat);
+  resendLostSubscriptions(channel);
 }

@@ -1,5 +1,5 @@
-import {createDataView} from '../../../helpers/bytes';
 import {computeCrc16, computeCrc8} from './crc';
+import {encodeInt16, readUint16} from './fields';
 
 export interface DumlFrame {
   sender: number;
@@ -40,23 +40,19 @@ export function encodeDumlFrame(frame: DumlFrame): Uint8Array {
     );
   }
   const bytes = new Uint8Array(length);
-  const view = createDataView(bytes);
   const crc16Offset = length - CRC16_LENGTH;
   bytes[0] = START_BYTE;
-  view.setUint16(LENGTH_OFFSET, length | (VERSION << VERSION_SHIFT), true);
+  bytes.set(encodeInt16(length | (VERSION << VERSION_SHIFT)), LENGTH_OFFSET);
   bytes[CRC8_OFFSET] = computeCrc8(bytes.subarray(0, CRC8_OFFSET));
   bytes[SENDER_OFFSET] = frame.sender;
   bytes[RECEIVER_OFFSET] = frame.receiver;
-  view.setUint16(SEQUENCE_OFFSET, frame.sequence, true);
+  bytes.set(encodeInt16(frame.sequence), SEQUENCE_OFFSET);
   bytes[FLAGS_OFFSET] = frame.flags;
   bytes[COMMAND_SET_OFFSET] = frame.commandSet;
   bytes[COMMAND_ID_OFFSET] = frame.commandId;
   bytes.set(frame.payload, PAYLOAD_OFFSET);
-  view.setUint16(
-    crc16Offset,
-    computeCrc16(bytes.subarray(0, crc16Offset)),
-    true,
-  );
+  const crc16 = computeCrc16(bytes.subarray(0, crc16Offset));
+  bytes.set(encodeInt16(crc16), crc16Offset);
   return bytes;
 }
 
@@ -69,7 +65,7 @@ export function readFrameLength(bytes: Uint8Array): number | null {
   ) {
     return null;
   }
-  const field = createDataView(bytes).getUint16(LENGTH_OFFSET, true);
+  const field = readUint16(bytes, LENGTH_OFFSET);
   const length = field & MAXIMUM_FRAME_LENGTH;
   return field >> VERSION_SHIFT === VERSION && length >= MINIMUM_FRAME_LENGTH
     ? length
@@ -81,16 +77,15 @@ export function decodeDumlFrame(bytes: Uint8Array): DumlFrame | null {
   if (readFrameLength(bytes) !== bytes.length) {
     return null;
   }
-  const view = createDataView(bytes);
   const crc16Offset = bytes.length - CRC16_LENGTH;
   const expectedCrc16 = computeCrc16(bytes.subarray(0, crc16Offset));
-  if (view.getUint16(crc16Offset, true) !== expectedCrc16) {
+  if (readUint16(bytes, crc16Offset) !== expectedCrc16) {
     return null;
   }
   return {
     sender: bytes[SENDER_OFFSET],
     receiver: bytes[RECEIVER_OFFSET],
-    sequence: view.getUint16(SEQUENCE_OFFSET, true),
+    sequence: readUint16(bytes, SEQUENCE_OFFSET),
     flags: bytes[FLAGS_OFFSET],
     commandSet: bytes[COMMAND_SET_OFFSET],
     commandId: bytes[COMMAND_ID_OFFSET],

@@ -128,10 +128,10 @@ export class LiveView {
   }
 
   private checkStream(): void {
-    // During an outage no request would arrive, and the silence timeout decides.
+    // During an outage no request would arrive, and after a JS stall the video is still queued.
     if (
       !this.stopCheckLoop ||
-      this.link.datalink.getRegisteredChannel()?.isInOutage()
+      !this.link.datalink.getRegisteredChannel()?.hasRecentDatagram()
     ) {
       return;
     }

@@ -158,15 +158,19 @@ export class TelemetryState {
     const push = parseSubscriptionPush(payload);
     const report =
       push && VALUE_PARSERS.get(push.key)?.(push.value, this.model);
-    if (report) {
-      const {
-        tint = this.tint,
-        videoFormat = this.videoFormat,
-        ...values
-      } = report;
-      this.tint = tint;
-      this.videoFormat = videoFormat;
-      this.updateValues(values);
+    if (!report) {
+      return;
+    }
+    const {
+      tint = this.tint,
+      videoFormat = this.videoFormat,
+      ...values
+    } = report;
+    this.tint = tint;
+    this.videoFormat = videoFormat;
+    this.updateValues(values);
+    if (values.zoom) {
+      this.events.emit('zoomReported');
     }
   }
 

@@ -1,8 +1,0 @@
-import {AbortError} from './async';
-
-/** React Native's AbortSignal lacks the method of this name. */
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new AbortError();
-  }
-}
