@@ -43,7 +43,11 @@ export const TabBar: FC<TabBarProps> = ({selectedTab, onPress}) => {
               tintColor={colors[color]}
               style={styles.icon}
             />
-            <AppText variant="label" color={color} style={styles.title}>
+            <AppText
+              variant="label"
+              color={color}
+              allowFontScaling={false}
+              style={styles.title}>
               {TABS[tab].title}
             </AppText>
           </Touchable>
