@@ -15,6 +15,9 @@ module.exports = {
     './test/support/mockNativeLibraries.js',
     './test/support/filterLibraryNotices.js',
   ],
+  setupFilesAfterEnv: ['./test/support/setUpFakeClock.js'],
+  // A global lookup is slow in Jest's sandbox, and the simulator's inner loops make many.
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Uint8Array', 'DataView'],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@shopify/react-native-skia|uilib-native|wix-react-native|@ant-design|@reduxjs|immer|react-redux|nanoevents))',
   ],

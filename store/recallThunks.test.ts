@@ -179,7 +179,7 @@ describe('extras', () => {
   /** Stores A with every toggle on, then changes the settings on the camera. */
   async function storeAndChange(storedSettings, changedSettings) {
     const app = await launchConnectedStore({
-      camera: new CameraSimulator({settings: storedSettings}),
+      settings: storedSettings,
       presetSettings: ALL_EXTRAS_ON,
     });
     await app.store.dispatch(storePreset('A'));

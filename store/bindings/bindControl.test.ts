@@ -16,8 +16,6 @@ function setUpBinding() {
   return {link, control, store};
 }
 
-afterEach(() => jest.clearAllTimers());
-
 it('copies the camera state to the store', () => {
   const {link, store} = setUpBinding();
 

@@ -1,10 +1,9 @@
 import {connectCamera, disconnectCamera} from '../../store/connectionThunks';
 import {CameraSimulator} from '../simulator/CameraSimulator';
 import {recordCommands} from '../simulator/recordCommands';
-import {connectUntil, createHarness} from './ConnectionHarness';
+import {advanceTime, waitUntil} from '../support/fakeClock';
+import {connectUntil, launchStore} from '../support/launchStore';
 import {recordChanges} from './recordChanges';
-
-afterEach(() => jest.clearAllTimers());
 
 /** Each row: where the connection is held, the fault that holds it, and the time to get there. */
 const STALLED_STEPS = [
@@ -28,15 +27,15 @@ function countListeners({cameraLink, videoSource}) {
 
 describe.each(STALLED_STEPS)('during %s', (_step, options, durationMs) => {
   it('a cancel leaves no timer, socket or subscription', async () => {
-    const app = await createHarness(options);
+    const app = await launchStore(options);
     const listenerCount = countListeners(app.services);
     await app.tapCamera();
-    await jest.advanceTimersByTimeAsync(durationMs);
+    await advanceTime(durationMs);
 
     app.services.connection.disconnect();
     const statuses = recordChanges(app.store, 'status');
     app.camera.approvePairing();
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
 
     expect(statuses).toEqual(['idle']);
     expect(app.transports.countOpenResources()).toEqual({
@@ -57,7 +56,7 @@ describe.each(STALLED_STEPS)('during %s', (_step, options, durationMs) => {
       ...options,
       otherCameras: [other],
     });
-    await jest.advanceTimersByTimeAsync(durationMs);
+    await advanceTime(durationMs);
     Object.assign(app.transports.conditions, {
       isUdpBlocked: false,
       wifiJoinMs: 10,
@@ -84,7 +83,7 @@ describe('Disconnect', () => {
     const app = await connectUntil('streaming');
 
     app.store.dispatch(disconnectCamera());
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
 
     expect(app.navigator.state.root).toBe('Connect');
     expect(app.store.getState().video.pictureSize).toBeNull();
@@ -97,7 +96,7 @@ describe('Disconnect', () => {
     app.transports.dropNextDatagram('stopGimbal');
 
     app.store.dispatch(disconnectCamera());
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
 
     expect(stops).toHaveLength(5);
   });
@@ -105,11 +104,11 @@ describe('Disconnect', () => {
   it('leaves a recording running', async () => {
     const app = await connectUntil('streaming');
     app.services.control.toggleRecording();
-    await app.waitUntil(() => app.store.getState().camera.recording);
+    await waitUntil(() => app.store.getState().camera.recording);
 
     app.store.dispatch(disconnectCamera());
     await app.tapCamera();
-    await jest.advanceTimersByTimeAsync(3000);
+    await advanceTime(3000);
 
     expect(app.store.getState().camera.recording).toBe(true);
   });
@@ -120,7 +119,7 @@ describe('Disconnect', () => {
     await app.waitForPhase('reconnecting');
 
     app.store.dispatch(disconnectCamera());
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
 
     expect(app.getConnection().status).toBe('idle');
     expect(jest.getTimerCount()).toBe(0);

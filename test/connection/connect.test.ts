@@ -1,16 +1,15 @@
 import {selectCameraProfiles} from '../../store/cameraProfiles';
 import {connectCamera, disconnectCamera} from '../../store/connectionThunks';
 import {selectPairingId} from '../../store/installation';
-import {connectUntil, createHarness} from './ConnectionHarness';
+import {advanceTime, waitUntil} from '../support/fakeClock';
+import {connectUntil, launchStore} from '../support/launchStore';
 import {recordChanges} from './recordChanges';
-
-afterEach(() => jest.clearAllTimers());
 
 describe('a first connection', () => {
   it.each(['Pocket 4 Pro', 'Pocket 4', 'Pocket 3'])(
     'passes through the four steps and opens Monitor on a %s',
     async model => {
-      const app = await createHarness({model});
+      const app = await launchStore({model});
       const statuses = recordChanges(app.store, 'status');
       const steps = recordChanges(app.store, 'step');
 
@@ -60,7 +59,7 @@ describe('a first connection', () => {
     app.camera.faults.busy = null;
 
     app.services.connection.retryConnection();
-    await jest.advanceTimersByTimeAsync(3000);
+    await advanceTime(3000);
 
     expect(app.getConnection().status).toBe('streaming');
   });
@@ -69,10 +68,10 @@ describe('a first connection', () => {
     const app = await connectUntil('wifi', {
       faults: {accessPointDelayMs: 60000},
     });
-    await jest.advanceTimersByTimeAsync(5000);
+    await advanceTime(5000);
 
     app.camera.powerOff();
-    await jest.advanceTimersByTimeAsync(12000);
+    await advanceTime(12000);
 
     expect(app.getConnection()).toMatchObject({
       error: 'stepTimeout',
@@ -88,19 +87,19 @@ describe('approval on the camera', () => {
       faults: {approval: 'prompt'},
       conditions: {bleConnectMs: 8000},
     });
-    await app.waitUntil(() => app.getConnection().step === 'approval');
+    await waitUntil(() => app.getConnection().step === 'approval');
 
-    await jest.advanceTimersByTimeAsync(14900);
+    await advanceTime(14900);
     expect(app.getConnection().status).toBe('pairing');
 
-    await jest.advanceTimersByTimeAsync(100);
+    await advanceTime(100);
     expect(app.getConnection().error).toBe('approvalTimeout');
   });
 
   it('causes no error when it comes in the last second', async () => {
     const app = await connectUntil('pairing', {faults: {approval: 'prompt'}});
     const errors = recordChanges(app.store, 'error');
-    await jest.advanceTimersByTimeAsync(15000);
+    await advanceTime(15000);
 
     app.camera.approvePairing();
     await app.waitForPhase('streaming');
@@ -112,10 +111,10 @@ describe('approval on the camera', () => {
     'continues the connection a minute after the timeout (%s)',
     async approval => {
       const app = await connectUntil('failed', {faults: {approval}});
-      await jest.advanceTimersByTimeAsync(60000);
+      await advanceTime(60000);
 
       app.camera.approvePairing();
-      await jest.advanceTimersByTimeAsync(3000);
+      await advanceTime(3000);
 
       expect(app.getConnection().status).toBe('streaming');
     },
@@ -124,7 +123,7 @@ describe('approval on the camera', () => {
   it('closes BLE after 90 s and keeps the error', async () => {
     const app = await connectUntil('pairing', {faults: {approval: 'prompt'}});
 
-    await jest.advanceTimersByTimeAsync(91000);
+    await advanceTime(91000);
 
     expect(app.transports.countOpenResources().bleConnections).toBe(0);
     expect(app.getConnection().error).toBe('approvalTimeout');
@@ -135,11 +134,11 @@ describe('a saved camera', () => {
   async function connectAgainAfter(changeCamera) {
     const app = await connectUntil('streaming');
     app.store.dispatch(disconnectCamera());
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
     changeCamera(app.camera);
     const [profile] = selectCameraProfiles(app.store.getState());
     await app.store.dispatch(connectCamera(profile));
-    await jest.advanceTimersByTimeAsync(3000);
+    await advanceTime(3000);
     return app;
   }
 

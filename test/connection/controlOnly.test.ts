@@ -1,6 +1,5 @@
-import {connectUntil} from './ConnectionHarness';
-
-afterEach(() => jest.clearAllTimers());
+import {advanceTime} from '../support/fakeClock';
+import {connectUntil} from '../support/launchStore';
 
 const WIFI_FAILS = {conditions: {wifiError: 'wifiFailed'}};
 const NO_VIDEO = {faults: {busy: 'videoUnanswered'}};
@@ -14,7 +13,7 @@ async function panRight({camera, services}) {
     }
   });
   services.control.setStickInput({pan: 0.5, tilt: 0});
-  await jest.advanceTimersByTimeAsync(2500);
+  await advanceTime(2500);
   return [...transports];
 }
 
@@ -50,7 +49,7 @@ it.each([
 it('withdraws control after 2 s from a camera that ignores BLE commands', async () => {
   const app = await connectUntil('controlOnly', WIFI_FAILS);
 
-  await jest.advanceTimersByTimeAsync(2000);
+  await advanceTime(2000);
 
   expect(app.getConnection()).toMatchObject({
     controlOnlyCause: 'wifiFailed',
@@ -61,7 +60,7 @@ it('withdraws control after 2 s from a camera that ignores BLE commands', async 
 it('starts video by itself when a 5.8 GHz network appears after 60 s', async () => {
   const app = await connectUntil('wifi', {faults: {accessPointDelayMs: 60000}});
 
-  await jest.advanceTimersByTimeAsync(63000);
+  await advanceTime(63000);
 
   expect(app.getConnection().status).toBe('streaming');
 });
@@ -71,7 +70,7 @@ it('gives up a pending join after 90 s', async () => {
     faults: {accessPointDelayMs: 120000},
   });
 
-  await jest.advanceTimersByTimeAsync(92000);
+  await advanceTime(92000);
 
   expect(app.getConnection().controlOnlyCause).toBe('wifiNotFound');
 });
@@ -80,10 +79,10 @@ it('starts video by itself when a VPN that drops all UDP is turned off', async (
   const app = await connectUntil('controlOnly', {
     conditions: {isUdpBlocked: true},
   });
-  await jest.advanceTimersByTimeAsync(20000);
+  await advanceTime(20000);
 
   app.transports.conditions.isUdpBlocked = false;
-  await jest.advanceTimersByTimeAsync(3000);
+  await advanceTime(3000);
 
   expect(app.getConnection()).toMatchObject({
     status: 'streaming',
@@ -93,11 +92,11 @@ it('starts video by itself when a VPN that drops all UDP is turned off', async (
 
 it('restarts the stopped access point on Retry video', async () => {
   const app = await connectUntil('controlOnly', WIFI_FAILS);
-  await jest.advanceTimersByTimeAsync(20000);
+  await advanceTime(20000);
   app.transports.conditions.wifiError = null;
 
   app.services.connection.retryVideo();
-  await jest.advanceTimersByTimeAsync(3000);
+  await advanceTime(3000);
 
   expect(app.getConnection().status).toBe('streaming');
 });
@@ -108,7 +107,7 @@ it('repeats only the handshake on Retry video while the datalink is up', async (
   app.camera.faults.busy = null;
 
   app.services.connection.retryVideo();
-  await jest.advanceTimersByTimeAsync(1000);
+  await advanceTime(1000);
 
   expect(app.getConnection().status).toBe('streaming');
   expect(joinNetwork).not.toHaveBeenCalled();
@@ -123,7 +122,7 @@ it.each([
   app.transports.conditions.wifiError = null;
 
   app.lifecycle.setVisibility('active');
-  await jest.advanceTimersByTimeAsync(4000);
+  await advanceTime(4000);
 
   expect(app.getConnection().status).toBe(expectedStatus);
 });

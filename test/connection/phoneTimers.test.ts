@@ -1,12 +1,11 @@
-import {createShot} from '../control/connectControl';
 import {recordCommands} from '../simulator/recordCommands';
+import {advanceTime} from '../support/fakeClock';
+import {connectUntil, launchStore} from '../support/launchStore';
 import {installPhoneTimers} from '../support/phoneTimers';
-import {connectUntil, createHarness} from './ConnectionHarness';
+import {createShot} from '../support/setUpControl';
 import {recordChanges} from './recordChanges';
 
 const {pauseTimers, resumeTimers, stallThread} = installPhoneTimers();
-
-afterEach(() => jest.clearAllTimers());
 
 it.each(['Pocket 4 Pro', 'Pocket 3'])(
   'recalls a pose on a %s with timers that fire on display frames',
@@ -17,7 +16,7 @@ it.each(['Pocket 4 Pro', 'Pocket 3'])(
       minimumDurationMs: 0,
       onProgress: () => {},
     });
-    await jest.advanceTimersByTimeAsync(4000);
+    await advanceTime(4000);
 
     expect(await recall).toBe('arrived');
     expect(camera.getPose().pan).toBeCloseTo(20, 0);
@@ -27,7 +26,7 @@ it.each(['Pocket 4 Pro', 'Pocket 3'])(
 describe('a stall of the JS thread', () => {
   it('starts neither a reconnect nor video recovery', async () => {
     const {store, camera, transports} = await connectUntil('streaming');
-    await jest.advanceTimersByTimeAsync(200);
+    await advanceTime(200);
     const statuses = recordChanges(store, 'status');
     const requests = recordCommands(
       camera,
@@ -35,7 +34,7 @@ describe('a stall of the JS thread', () => {
     );
 
     await stallThread(transports.conditions, 3000);
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
 
     expect(statuses).toEqual(['streaming']);
     expect(requests).toEqual([]);
@@ -43,12 +42,12 @@ describe('a stall of the JS thread', () => {
 
   it('does not turn a recovery handshake into link loss', async () => {
     const app = await connectUntil('streaming', {model: 'Pocket 3'});
-    await jest.advanceTimersByTimeAsync(2000);
+    await advanceTime(2000);
     const statuses = recordChanges(app.store, 'status');
     app.services.cameraLink.requestKeyframe();
 
     await stallThread(app.transports.conditions, 3000);
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
 
     expect(statuses).toEqual(['streaming']);
     expect(app.isPictureLive()).toBe(true);
@@ -61,7 +60,7 @@ describe('a stall of the JS thread', () => {
     services.control.setEv(1);
 
     await stallThread(transports.conditions, 3000);
-    await jest.advanceTimersByTimeAsync(2000);
+    await advanceTime(2000);
 
     expect(onNotice).not.toHaveBeenCalled();
   });
@@ -71,10 +70,10 @@ describe('while Android pauses the timers', () => {
   it('keeps the picture live behind a system dialog', async () => {
     const {decoder} = await connectUntil('streaming');
     pauseTimers();
-    await jest.advanceTimersByTimeAsync(10000);
+    await advanceTime(10000);
     const initialCount = decoder.inputCount;
 
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
 
     expect(decoder.inputCount - initialCount).toBe(25);
   });
@@ -88,7 +87,7 @@ describe('while Android pauses the timers', () => {
 
       pauseTimers();
       app.lifecycle.setVisibility(visibility);
-      await jest.advanceTimersByTimeAsync(300);
+      await advanceTime(300);
 
       expect(app.camera.isAtRest()).toBe(true);
     },
@@ -99,21 +98,21 @@ describe('while Android pauses the timers', () => {
 
     pauseTimers();
     lifecycle.setVisibility('background');
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
 
     expect(transports.countOpenResources().udpSockets).toBe(0);
   });
 
   it('does not count the pause against a connection step', async () => {
-    const app = await createHarness();
+    const app = await launchStore();
     const statuses = recordChanges(app.store, 'status');
     await app.tapCamera();
     await app.waitForPhase('wifi');
 
     pauseTimers();
-    await jest.advanceTimersByTimeAsync(16000);
+    await advanceTime(16000);
     await resumeTimers();
-    await jest.advanceTimersByTimeAsync(3000);
+    await advanceTime(3000);
 
     expect(statuses).toEqual(['idle', 'pairing', 'wifi', 'streaming']);
   });

@@ -2,9 +2,7 @@ import {Buffer} from 'buffer';
 
 import {LinkError} from '../../camera/LinkError';
 import {selectLogEntries} from '../../store/connectionLog';
-import {connectUntil, createHarness} from './ConnectionHarness';
-
-afterEach(() => jest.clearAllTimers());
+import {connectUntil, launchStore} from '../support/launchStore';
 
 async function connectAndRejoin() {
   const app = await connectUntil('streaming');
@@ -29,7 +27,7 @@ it.each([
 });
 
 it('keeps a system error that quotes the password out of the log', async () => {
-  const app = await createHarness();
+  const app = await launchStore();
   app.transports.wifi.joinNetwork = async ({password}) => {
     throw new LinkError('wifiFailed', `Invalid passphrase ${password}`);
   };

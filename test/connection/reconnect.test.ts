@@ -1,8 +1,7 @@
 import {recordCommands} from '../simulator/recordCommands';
-import {connectUntil} from './ConnectionHarness';
+import {advanceTime} from '../support/fakeClock';
+import {connectUntil} from '../support/launchStore';
 import {recordChanges} from './recordChanges';
-
-afterEach(() => jest.clearAllTimers());
 
 async function loseLinkInOutage(app) {
   app.transports.conditions.isOutage = true;
@@ -40,7 +39,7 @@ it('keeps streaming when only BLE drops', async () => {
   const statuses = recordChanges(app.store, 'status');
 
   app.camera.disconnectBluetooth();
-  await jest.advanceTimersByTimeAsync(3000);
+  await advanceTime(3000);
 
   expect(statuses).toEqual(['streaming']);
 });
@@ -50,7 +49,7 @@ it('recovers from a short outage without joining Wi-Fi again', async () => {
   const joinNetwork = jest.spyOn(app.transports.wifi, 'joinNetwork');
 
   await loseLinkInOutage(app);
-  await jest.advanceTimersByTimeAsync(3000);
+  await advanceTime(3000);
 
   expect(app.getConnection().status).toBe('streaming');
   expect(joinNetwork).not.toHaveBeenCalled();
@@ -86,7 +85,7 @@ it.each([
   const attempts = recordChanges(app.store, 'reconnectAttempt');
 
   applyFault(app.camera);
-  await jest.advanceTimersByTimeAsync(11000);
+  await advanceTime(11000);
 
   expect(attempts).toEqual([0, 1, 0]);
   expect(app.getConnection().status).toBe('streaming');
@@ -96,11 +95,11 @@ it('keeps trying while the camera holds the earlier connection for 41 s', async 
   const app = await connectUntil('streaming');
   app.camera.faults.isConnectionHeld = true;
   await loseLinkInOutage(app);
-  await jest.advanceTimersByTimeAsync(41000);
+  await advanceTime(41000);
   expect(app.getConnection().controlOnlyCause).toBe('connectionHeld');
 
   app.camera.faults.isConnectionHeld = false;
-  await jest.advanceTimersByTimeAsync(4000);
+  await advanceTime(4000);
 
   expect(app.getConnection().status).toBe('streaming');
 });
@@ -127,10 +126,10 @@ describe('after the third attempt', () => {
 
   it('reconnects without a tap when the camera is powered on again', async () => {
     const app = await failAfterPowerOff();
-    await jest.advanceTimersByTimeAsync(30000);
+    await advanceTime(30000);
 
     app.camera.powerOn();
-    await jest.advanceTimersByTimeAsync(6000);
+    await advanceTime(6000);
 
     expect(app.getConnection().status).toBe('streaming');
     expect(app.transports.countOpenResources().bleScans).toBe(0);
@@ -141,7 +140,7 @@ describe('after the third attempt', () => {
 
     app.camera.powerOn();
     app.camera.settings.isPlayback = true;
-    await jest.advanceTimersByTimeAsync(8000);
+    await advanceTime(8000);
 
     expect(app.camera.settings.isPlayback).toBe(true);
     expect(app.getConnection().controlOnlyCause).toBe('playbackOpen');
@@ -177,7 +176,7 @@ describe('after the third attempt', () => {
 
     app.transports.conditions.bluetoothError = null;
     app.permissions.setBluetoothStatus('on');
-    await jest.advanceTimersByTimeAsync(6000);
+    await advanceTime(6000);
 
     expect(app.getConnection().status).toBe('streaming');
   });

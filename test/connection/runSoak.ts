@@ -4,8 +4,8 @@ import {PRESET_SLOTS, type PresetSlot} from '../../store/presets';
 import {storePreset} from '../../store/presetThunks';
 import {recallPreset} from '../../store/recallThunks';
 import {createRandomSource} from '../simulator/random';
-import {type AdvanceTime, advanceUntilSettled} from '../support/connectLink';
-import type {ConnectionHarness} from './ConnectionHarness';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import type {SimulatedApp} from '../support/launchStore';
 
 const MINUTE_MS = 60000;
 /** Each minute ends without faults, so that its sample is taken in a comparable state. */
@@ -31,7 +31,7 @@ const STRONG_SIGNAL = {
 };
 
 /** One a minute, in turn: a Wi-Fi outage, the background and a power cycle. */
-const OUTAGES: ((app: ConnectionHarness, isActive: boolean) => void)[] = [
+const OUTAGES: ((app: SimulatedApp, isActive: boolean) => void)[] = [
   ({transports}, isActive) => {
     transports.conditions.isOutage = isActive;
   },
@@ -47,37 +47,33 @@ export interface SoakMinute {
 
 interface SoakOptions {
   minuteCount: number;
-  advanceTime: AdvanceTime;
   onMinuteEnd: () => void;
 }
 
-async function storePresets(
-  {camera, store}: ConnectionHarness,
-  advanceTime: AdvanceTime,
-): Promise<void> {
+async function storePresets({camera, store}: SimulatedApp): Promise<void> {
   for (const slot of PRESET_SLOTS) {
     camera.setPose(POSES[slot]);
     await advanceTime(2000);
-    await advanceUntilSettled(store.dispatch(storePreset(slot)), advanceTime);
+    await waitForResult(store.dispatch(storePreset(slot)));
   }
 }
 
 /** Runs a show on a streaming `app`. Each minute has a weak signal, a recall and an outage. */
 export async function runSoak(
-  app: ConnectionHarness,
-  {minuteCount, advanceTime, onMinuteEnd}: SoakOptions,
+  app: SimulatedApp,
+  {minuteCount, onMinuteEnd}: SoakOptions,
 ): Promise<SoakMinute[]> {
   const {camera, store, transports} = app;
   const random = createRandomSource(minuteCount);
   const minutes: SoakMinute[] = [];
-  await storePresets(app, advanceTime);
+  await storePresets(app);
 
   for (let index = 0; index < minuteCount; index++) {
     const faultsEndMs = performance.now() + MINUTE_MS - FAULT_FREE_MS;
     Object.assign(transports.conditions, WEAK_SIGNAL);
 
     const slot = PRESET_SLOTS[index % PRESET_SLOTS.length];
-    await advanceUntilSettled(store.dispatch(recallPreset(slot)), advanceTime);
+    await waitForResult(store.dispatch(recallPreset(slot)));
     const hasRecallArrived = isPoseMatch(POSES[slot], camera.getPose());
 
     const setOutage = OUTAGES[index % OUTAGES.length];

@@ -4,14 +4,13 @@ import {
   selectNearbyCameras,
 } from '../../store/discovery';
 import {CameraSimulator} from '../simulator/CameraSimulator';
-import {createHarness} from './ConnectionHarness';
-
-afterEach(() => jest.clearAllTimers());
+import {advanceTime} from '../support/fakeClock';
+import {launchStore} from '../support/launchStore';
 
 async function scanFor(durationMs, options = {}) {
-  const app = await createHarness(options);
+  const app = await launchStore(options);
   await app.store.dispatch(startScan());
-  await jest.advanceTimersByTimeAsync(durationMs);
+  await advanceTime(durationMs);
   return app;
 }
 
@@ -22,7 +21,7 @@ it('lists cameras in order of discovery, not of signal strength', async () => {
   });
 
   app.camera.faults.busy = null;
-  await jest.advanceTimersByTimeAsync(1000);
+  await advanceTime(1000);
 
   expect(selectNearbyCameras(app.store.getState())).toMatchObject([
     {name: 'OsmoPocket3-7C1E', model: 'Pocket 3', verified: false},
@@ -34,7 +33,7 @@ it('leaves the list unchanged while the signal varies by a few dB', async () => 
   const {store} = await scanFor(1000);
   const cameras = selectNearbyCameras(store.getState());
 
-  await jest.advanceTimersByTimeAsync(5000);
+  await advanceTime(5000);
 
   expect(selectNearbyCameras(store.getState())).toBe(cameras);
 });
@@ -71,13 +70,13 @@ it.each([
   const app = await scanFor(1000);
 
   stopScan(app);
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTime(0);
 
   expect(app.transports.countOpenResources().bleScans).toBe(0);
 });
 
 it('does not start when the user declines the Bluetooth prompt', async () => {
-  const app = await createHarness();
+  const app = await launchStore();
   app.permissions.setBluetoothStatus('undetermined');
   app.permissions.isPromptAccepted = false;
 

@@ -1,7 +1,5 @@
-import {connectUntil} from './ConnectionHarness';
+import {connectUntil} from '../support/launchStore';
 import {runSoak} from './runSoak';
-
-afterEach(() => jest.clearAllTimers());
 
 it('survives an outage, the background and a power cycle with a constant timer count', async () => {
   const app = await connectUntil('streaming');
@@ -9,7 +7,6 @@ it('survives an outage, the background and a power cycle with a constant timer c
 
   const minutes = await runSoak(app, {
     minuteCount: 3,
-    advanceTime: jest.advanceTimersByTimeAsync,
     onMinuteEnd: () => timerCounts.add(jest.getTimerCount()),
   });
 

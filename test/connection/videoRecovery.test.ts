@@ -1,22 +1,21 @@
-import {createShot} from '../control/connectControl';
 import {recordCommands} from '../simulator/recordCommands';
-import {connectUntil} from './ConnectionHarness';
+import {advanceTime} from '../support/fakeClock';
+import {connectUntil} from '../support/launchStore';
+import {createShot} from '../support/setUpControl';
 import {recordChanges} from './recordChanges';
-
-afterEach(() => jest.clearAllTimers());
 
 describe.each(['Pocket 4 Pro', 'Pocket 3'])('on a %s', model => {
   it('labels a picture that froze after a format change, then restores it', async () => {
     const faults = {stallAfterFormatChange: 'handshake'};
     const app = await connectUntil('streaming', {model, faults});
     const statuses = recordChanges(app.store, 'status');
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
 
     app.camera.settings.format = '2.7K';
-    await jest.advanceTimersByTimeAsync(1100);
+    await advanceTime(1100);
     expect(app.isPictureLive()).toBe(false);
 
-    await jest.advanceTimersByTimeAsync(4000);
+    await advanceTime(4000);
     expect(app.isPictureLive()).toBe(true);
     expect(statuses).toEqual(['streaming']);
   });
@@ -25,7 +24,7 @@ describe.each(['Pocket 4 Pro', 'Pocket 3'])('on a %s', model => {
     const app = await connectUntil('streaming', {model});
 
     app.camera.settings.format = 'portrait 1080p';
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
 
     expect(app.store.getState().video).toEqual({
       pictureSize: {width: 720, height: 1280},
@@ -37,7 +36,7 @@ describe.each(['Pocket 4 Pro', 'Pocket 3'])('on a %s', model => {
     const app = await connectUntil('streaming', {model});
 
     app.decoder.stop();
-    await jest.advanceTimersByTimeAsync(6000);
+    await advanceTime(6000);
 
     expect(app.decoder.startCount).toBe(2);
     expect(app.isPictureLive()).toBe(true);
@@ -46,29 +45,29 @@ describe.each(['Pocket 4 Pro', 'Pocket 3'])('on a %s', model => {
   it('restores the picture within 1 s after 20 s in the background', async () => {
     const app = await connectUntil('streaming', {model});
     app.lifecycle.setVisibility('background');
-    await jest.advanceTimersByTimeAsync(20000);
+    await advanceTime(20000);
 
     app.lifecycle.setVisibility('active');
     expect(app.isPictureLive()).toBe(false);
 
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTime(1000);
     expect(app.isPictureLive()).toBe(true);
     expect(app.getConnection().status).toBe('streaming');
   });
 
   it('suspends recovery during playback and resumes after it', async () => {
     const app = await connectUntil('streaming', {model});
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTime(500);
     const requests = recordCommands(app.camera, ({name}) =>
       ['enableLiveView', 'exitPlayback', 'switchView'].includes(name),
     );
 
     app.camera.settings.isPlayback = true;
-    await jest.advanceTimersByTimeAsync(10000);
+    await advanceTime(10000);
     expect(requests).toEqual([]);
 
     app.camera.settings.isPlayback = false;
-    await jest.advanceTimersByTimeAsync(1500);
+    await advanceTime(1500);
     expect(app.isPictureLive()).toBe(true);
   });
 });
@@ -77,7 +76,7 @@ it('keeps decoding during a visit to Settings', async () => {
   const app = await connectUntil('streaming');
 
   app.navigator.selectTab('Settings');
-  await jest.advanceTimersByTimeAsync(12000);
+  await advanceTime(12000);
   app.navigator.selectTab('Monitor');
 
   expect(app.isPictureLive()).toBe(true);
@@ -99,7 +98,7 @@ describe('in the background', () => {
     const app = await connectUntil('streaming');
 
     app.lifecycle.setVisibility('background');
-    await jest.advanceTimersByTimeAsync(300);
+    await advanceTime(300);
 
     expect(app.transports.countOpenResources()).toMatchObject({
       tcpSockets: 0,
@@ -113,10 +112,10 @@ describe('in the background', () => {
     app.lifecycle.setVisibility('background');
     app.camera.disconnectBluetooth();
     app.camera.accessPoint.removeClient();
-    await jest.advanceTimersByTimeAsync(60000);
+    await advanceTime(60000);
 
     app.lifecycle.setVisibility('active');
-    await jest.advanceTimersByTimeAsync(6000);
+    await advanceTime(6000);
 
     expect(app.isPictureLive()).toBe(true);
   });
@@ -128,7 +127,7 @@ it('releases the stick and tears nothing down under a system dialog', async () =
   app.services.control.setStickInput({pan: 0.2, tilt: 0});
 
   app.lifecycle.setVisibility('inactive');
-  await jest.advanceTimersByTimeAsync(2000);
+  await advanceTime(2000);
   app.lifecycle.setVisibility('active');
 
   expect(app.camera.isAtRest()).toBe(true);
@@ -142,11 +141,11 @@ it('stops a stick-driven recall before a system dialog pauses the timers', async
     minimumDurationMs: 4000,
     onProgress: () => {},
   });
-  await jest.advanceTimersByTimeAsync(2000);
+  await advanceTime(2000);
   expect(app.camera.isAtRest()).toBe(false);
 
   app.lifecycle.setVisibility('inactive');
-  await jest.advanceTimersByTimeAsync(10);
+  await advanceTime(10);
 
   expect(app.camera.isAtRest()).toBe(true);
   expect(await recall).toBe('cancelled');

@@ -1,4 +1,5 @@
-import {advanceTime, setUpControl, startRecall} from '../support/setUpControl';
+import {advanceTime} from '../support/fakeClock';
+import {setUpControl, startRecall} from '../support/setUpControl';
 
 const POINT = {x: 0.25, y: 0.75};
 const LOCK_DURATION_MS = 2500;

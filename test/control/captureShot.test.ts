@@ -1,9 +1,5 @@
-import {
-  advanceTime,
-  setUpControl,
-  startRecall,
-  waitForResult,
-} from '../support/setUpControl';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {setUpControl, startRecall} from '../support/setUpControl';
 
 it('returns every field, unclamped and without delay, from a camera at rest', async () => {
   const {control} = await setUpControl({pose: {pan: -150, tilt: 100, zoom: 6}});

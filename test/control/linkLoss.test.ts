@@ -1,10 +1,9 @@
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   getCommandNames,
   setUpControl,
   startRecall,
   SUBJECT_BOX,
-  waitForResult,
 } from '../support/setUpControl';
 
 async function runOutage(transports, durationMs, actDuringOutage = () => {}) {

@@ -1,9 +1,5 @@
-import {
-  advanceTime,
-  setUpControl,
-  startRecall,
-  waitForResult,
-} from '../support/setUpControl';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {setUpControl, startRecall} from '../support/setUpControl';
 
 describe.each([
   ['sensor noise', 0.1],

@@ -1,4 +1,3 @@
-import {advanceTime} from '../support/setUpControl';
 import {runRecallTrials, TRIAL_CONDITIONS} from './recallTrials';
 
 // `npm run bench -- recall` runs 200 pose pairs for each condition.
@@ -7,7 +6,7 @@ const TRIAL_COUNT = 3;
 it.each(TRIAL_CONDITIONS)(
   'lands random poses on a $model at $stickSpeedScale times the table speed, with latency and loss',
   async conditions => {
-    const trials = await runRecallTrials(conditions, TRIAL_COUNT, advanceTime);
+    const trials = await runRecallTrials(conditions, TRIAL_COUNT);
 
     expect(trials).toHaveLength(3);
     for (const trial of trials) {

@@ -1,10 +1,9 @@
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   filterCommands,
   getCommandNames,
   setUpControl,
   startRecall,
-  waitForResult,
 } from '../support/setUpControl';
 
 const EXTRA_COMMANDS = [

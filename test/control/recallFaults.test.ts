@@ -1,11 +1,10 @@
 import {recordCommands} from '../simulator/recordCommands';
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   filterCommands,
   getCommandNames,
   setUpControl,
   startRecall,
-  waitForResult,
 } from '../support/setUpControl';
 
 it('resends a lost timed move long before its planned end', async () => {

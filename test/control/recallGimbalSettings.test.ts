@@ -1,9 +1,8 @@
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   getCommandNames,
   setUpControl,
   startRecall,
-  waitForResult,
 } from '../support/setUpControl';
 
 const USER_SETTINGS = {gimbalSpeed: 'slow', isTiltLocked: true};

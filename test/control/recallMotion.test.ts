@@ -1,10 +1,5 @@
-import {
-  advanceTime,
-  setUpControl,
-  startRecall,
-  SUBJECT_BOX,
-  waitForResult,
-} from '../support/setUpControl';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {setUpControl, startRecall, SUBJECT_BOX} from '../support/setUpControl';
 
 function expectPose(camera, {pan, tilt = 0, zoom = 1}) {
   expect(camera.getPose()).toEqual({

@@ -2,12 +2,12 @@ import type {RecallResult} from '../../camera/control/CameraControl';
 import type {Attitude, CameraModel, Pose} from '../../camera/types';
 import {wrapDegrees} from '../../helpers/math';
 import {createRandomSource, type RandomSource} from '../simulator/random';
-import type {AdvanceTime} from '../support/connectLink';
+import {advanceTime} from '../support/fakeClock';
 import {
-  connectControl,
   createShot,
+  setUpControl,
   type SimulatedControl,
-} from './connectControl';
+} from '../support/setUpControl';
 
 const SAMPLE_PERIOD_MS = 50;
 /** Long enough for the reports to show a pose, and for a coasting motor to stop. */
@@ -70,7 +70,6 @@ function getOvershootDegrees(
 async function runTrial(
   {camera, control, commands}: SimulatedControl,
   [start, target]: [Pose, Pose],
-  advanceTime: AdvanceTime,
 ): Promise<RecallTrial> {
   camera.setPose(start);
   await advanceTime(REST_MS);
@@ -112,20 +111,15 @@ async function runTrial(
 export async function runRecallTrials(
   {model, stickSpeedScale, seed}: TrialConditions,
   trialCount: number,
-  advanceTime: AdvanceTime,
 ): Promise<RecallTrial[]> {
   const faults = {telemetryLatencyMs: 250, motorLagMs: 100, stickSpeedScale};
-  const simulated = await connectControl({model, seed, faults}, advanceTime);
+  const simulated = await setUpControl({model, seed, faults});
   simulated.transports.conditions.lossRate = 0.05;
   const random = createRandomSource(seed);
   const trials: RecallTrial[] = [];
   while (trials.length < trialCount) {
     trials.push(
-      await runTrial(
-        simulated,
-        [drawPose(random), drawPose(random)],
-        advanceTime,
-      ),
+      await runTrial(simulated, [drawPose(random), drawPose(random)]),
     );
   }
   simulated.link.disconnect();

@@ -1,4 +1,5 @@
-import {advanceTime, setUpControl} from '../support/setUpControl';
+import {advanceTime} from '../support/fakeClock';
+import {setUpControl} from '../support/setUpControl';
 
 it('shows a pending start until the camera reports the recording', async () => {
   const {control} = await setUpControl();

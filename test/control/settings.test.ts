@@ -1,4 +1,5 @@
-import {advanceTime, setUpControl} from '../support/setUpControl';
+import {advanceTime} from '../support/fakeClock';
+import {setUpControl} from '../support/setUpControl';
 
 const MANUAL = {exposureMode: 'manual'};
 

@@ -1,5 +1,5 @@
+import {advanceTime} from '../support/fakeClock';
 import {
-  advanceTime,
   filterCommands,
   getCommandNames,
   setUpControl,

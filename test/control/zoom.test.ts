@@ -1,8 +1,5 @@
-import {
-  advanceTime,
-  filterCommands,
-  setUpControl,
-} from '../support/setUpControl';
+import {advanceTime} from '../support/fakeClock';
+import {filterCommands, setUpControl} from '../support/setUpControl';
 
 async function holdZoom(control, speed, durationMs) {
   control.setZoomInput(speed);

@@ -1,10 +1,6 @@
 import {recordCommands} from '../simulator/recordCommands';
-import {
-  advanceTime,
-  createJoinedLink,
-  createPairedLink,
-  settlePromise,
-} from '../support/linkFixture';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {createJoinedLink, createPairedLink} from '../support/linkFixture';
 
 const OBEYS_BLE = {faults: {obeysBleCommands: true}};
 
@@ -24,7 +20,7 @@ it.each([true, false])(
 it('reads status and settings from a camera that ignores BLE commands', async () => {
   const {link} = await createPairedLink({settings: {ev: 1}});
 
-  await settlePromise(link.probeBluetoothControl());
+  await waitForResult(link.probeBluetoothControl());
 
   expect(link.getTelemetry()).toMatchObject({
     pan: 0,
@@ -37,7 +33,7 @@ it('reads status and settings from a camera that ignores BLE commands', async ()
 it('sends a setting over BLE and reads its reply', async () => {
   const {link} = await createPairedLink(OBEYS_BLE);
 
-  expect(await settlePromise(link.setEv(1))).toBe('accepted');
+  expect(await waitForResult(link.setEv(1))).toBe('accepted');
 });
 
 it('stops the gimbal within one write interval after 20 Hz stick and zoom input', async () => {

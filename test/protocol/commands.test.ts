@@ -1,10 +1,6 @@
 import {recordCommands} from '../simulator/recordCommands';
-import {
-  advanceTime,
-  createLinkFixture,
-  createStreamingLink,
-  settlePromise,
-} from '../support/linkFixture';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {createLinkFixture, createStreamingLink} from '../support/linkFixture';
 
 const MANUAL = {exposureMode: 'manual'};
 
@@ -53,7 +49,7 @@ it('writes and reads the gimbal settings', async () => {
   link.setGimbalSettings({mode: 'fpv', speed: 'slow', isTiltLocked: true});
   await advanceTime(500);
 
-  expect(await settlePromise(link.readGimbalSettings())).toEqual({
+  expect(await waitForResult(link.readGimbalSettings())).toEqual({
     mode: 'fpv',
     speed: 'slow',
     isTiltLocked: true,
@@ -67,7 +63,7 @@ it('reports the lock and the box of a tracked subject', async () => {
   link.setTrackingBox({centerX: 0.5, centerY: 0.5, width: 0.25, height: 0.25});
   await advanceTime(1000);
 
-  expect(await settlePromise(link.readTrackingLock())).toBe(true);
+  expect(await waitForResult(link.readTrackingLock())).toBe(true);
   expect(onTrackingBox).toHaveBeenCalledWith(
     expect.objectContaining({width: 0.25}),
   );
@@ -85,7 +81,7 @@ it('abandons a focus sequence for a newer one', async () => {
     link.setFocusPoint({x: 0.75, y: 0.75}),
   ]);
 
-  expect(await settlePromise(results)).toEqual(['superseded', 'accepted']);
+  expect(await waitForResult(results)).toEqual(['superseded', 'accepted']);
   expect(commands).toMatchObject([{point: {x: 0.75, y: 0.75}}]);
 });
 

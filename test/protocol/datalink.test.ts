@@ -1,12 +1,11 @@
 import {waitForDelay} from '../../helpers/async';
 import {connectLink} from '../support/connectLink';
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   countDecodedPictures,
   createJoinedLink,
   createLinkFixture,
   createStreamingLink,
-  settlePromise,
 } from '../support/linkFixture';
 
 it.each(['Pocket 4 Pro', 'Pocket 4', 'Pocket 3'])(
@@ -22,7 +21,7 @@ it('connects at the minimum BLE MTU to a camera that joins split writes', async 
   const fixture = createLinkFixture({faults: {joinsBleWrites: true}});
   fixture.transports.conditions.bleMtu = 23;
 
-  const {decoder} = await connectLink(fixture, advanceTime);
+  const {decoder} = await connectLink(fixture);
 
   expect(await countDecodedPictures(decoder, 200)).toBe(5);
 });
@@ -98,18 +97,18 @@ describe('opening', () => {
     await advanceTime(9000);
 
     camera.faults.isConnectionHeld = false;
-    await settlePromise(opening);
+    await waitForResult(opening);
 
-    expect(await settlePromise(link.setEv(1))).toBe('accepted');
+    expect(await waitForResult(link.setEv(1))).toBe('accepted');
   });
 
   it('tries UDP when TCP fails', async () => {
     const fixture = await createJoinedLink();
     failTcpSlowly(fixture);
 
-    await settlePromise(fixture.link.openDatalink(fixture.signal));
+    await waitForResult(fixture.link.openDatalink(fixture.signal));
 
-    expect(await settlePromise(fixture.link.setEv(1))).toBe('accepted');
+    expect(await waitForResult(fixture.link.setEv(1))).toBe('accepted');
   });
 
   it('starts the video when TCP failed in an outage that ended before the handshake', async () => {
@@ -127,7 +126,7 @@ describe('opening', () => {
   it('replaces an open datalink', async () => {
     const {link, transports, signal} = await createStreamingLink();
 
-    await settlePromise(link.openDatalink(signal));
+    await waitForResult(link.openDatalink(signal));
 
     expect(transports.countOpenResources()).toMatchObject({
       tcpSockets: 1,

@@ -1,12 +1,11 @@
 import {AbortError} from '../../helpers/async';
 import {recordCommands} from '../simulator/recordCommands';
 import {runBluetoothSteps, runConnectionSteps} from '../support/connectLink';
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   createLinkFixture,
   createPairedLink,
   createStreamingLink,
-  settlePromise,
 } from '../support/linkFixture';
 
 it.each([
@@ -45,7 +44,7 @@ it('connects again while the previous BLE connection is still writing its stops'
   link.stopZoom();
   link.disconnect();
 
-  await settlePromise(runBluetoothSteps(link, camera.identity));
+  await waitForResult(runBluetoothSteps(link, camera.identity));
   await advanceTime(1000);
 
   expect(transports.countOpenResources().bleConnections).toBe(1);

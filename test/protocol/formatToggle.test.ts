@@ -1,7 +1,7 @@
 import {recordCommands} from '../simulator/recordCommands';
 import {connectLink} from '../support/connectLink';
+import {advanceTime} from '../support/fakeClock';
 import {
-  advanceTime,
   countDecodedPictures,
   createStreamingLink,
 } from '../support/linkFixture';
@@ -97,7 +97,7 @@ it('restores the format on the next connection when the link was lost during the
   fixture.link.disconnect();
   fixture.transports.conditions.isOutage = false;
 
-  await connectLink(fixture, advanceTime);
+  await connectLink(fixture);
 
   expect(fixture.camera.settings.format).toBe('4K');
 });

@@ -6,7 +6,8 @@ import {OsmoCameraLink} from '../../camera/osmo/OsmoCameraLink';
 import {CameraSimulator} from '../simulator/CameraSimulator';
 import {createLoopbackTransports} from '../simulator/loopbackTransports';
 import {attachVideoSource} from '../support/attachVideoSource';
-import {advanceUntilSettled, runConnectionSteps} from '../support/connectLink';
+import {runConnectionSteps} from '../support/connectLink';
+import {waitForResult} from '../support/fakeClock';
 
 const DELIMITERS = {h264: '0000000109', hevc: '000000014601'};
 const TIME_STEP_MS = 5;
@@ -50,7 +51,7 @@ async function connectOverLoopback(cameraOptions, conditions) {
   const {decoder} = attachVideoSource(link);
   const decoderInputs = [];
   decoder.onInput = data => decoderInputs.push(data);
-  await advanceUntilSettled(
+  await waitForResult(
     runConnectionSteps(link, camera.identity),
     advanceTimeWithIo,
   );

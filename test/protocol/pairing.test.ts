@@ -3,12 +3,8 @@ import {
   runBluetoothSteps,
   runConnectionSteps,
 } from '../support/connectLink';
-import {
-  advanceTime,
-  createLinkFixture,
-  createPairedLink,
-  settlePromise,
-} from '../support/linkFixture';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {createLinkFixture, createPairedLink} from '../support/linkFixture';
 
 it('reports the prompt and waits for approval without resending', async () => {
   const {link, camera, spyOnEvent, recordCommandTimes} = createLinkFixture({
@@ -32,7 +28,7 @@ it.each(['prompt', 'silent'])(
     await advanceTime(20000);
 
     camera.approvePairing();
-    await settlePromise(connection);
+    await waitForResult(connection);
     await advanceTime(2000);
 
     expect(link.isBluetoothConnected()).toBe(true);
@@ -43,7 +39,7 @@ it('resends an unanswered pairing request at 2.5 s and 5 s', async () => {
   const {link, camera, signal, recordCommandTimes} = createLinkFixture({
     faults: {busy: 'pairingUnanswered'},
   });
-  await settlePromise(link.connectBluetooth(camera.identity, signal));
+  await waitForResult(link.connectBluetooth(camera.identity, signal));
   const requestTimes = recordCommandTimes('requestPairing');
 
   link.pairCamera(PAIRING_ID, signal);
@@ -58,7 +54,7 @@ it('pairs on the second retry with a camera that refuses for 5 s after a disconn
   });
   const requestTimes = recordCommandTimes('requestPairing');
 
-  await settlePromise(runBluetoothSteps(link, camera.identity));
+  await waitForResult(runBluetoothSteps(link, camera.identity));
 
   expect(requestTimes).toHaveLength(3);
 });

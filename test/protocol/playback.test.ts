@@ -1,10 +1,9 @@
 import {recordCommands} from '../simulator/recordCommands';
 import {runConnectionSteps} from '../support/connectLink';
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   countDecodedPictures,
   createStreamingLink,
-  settlePromise,
 } from '../support/linkFixture';
 
 describe.each(['Pocket 4 Pro', 'Pocket 3'])('playback on a %s', model => {
@@ -34,7 +33,7 @@ describe.each(['Pocket 4 Pro', 'Pocket 3'])('playback on a %s', model => {
     link.closeDatalink();
     link.closeBluetooth();
 
-    await settlePromise(runConnectionSteps(link, camera.identity));
+    await waitForResult(runConnectionSteps(link, camera.identity));
     await advanceTime(3000);
 
     expect(camera.settings.isPlayback).toBe(true);

@@ -1,9 +1,6 @@
 import {recordCommands} from '../simulator/recordCommands';
-import {
-  advanceTime,
-  createStreamingLink,
-  settlePromise,
-} from '../support/linkFixture';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {createStreamingLink} from '../support/linkFixture';
 
 it('retransmits a lost command after 300 ms', async () => {
   const {link, transports, recordCommandTimes} = await createStreamingLink();
@@ -40,7 +37,7 @@ it('matches each reply to its own request', async () => {
     link.setGimbalSettings({speed: 'fast'}),
   ]);
 
-  expect(await settlePromise(results)).toEqual(['unsupported', 'accepted']);
+  expect(await waitForResult(results)).toEqual(['unsupported', 'accepted']);
 });
 
 it('sends only the first and the newest of values set within 100 ms', async () => {
@@ -49,7 +46,7 @@ it('sends only the first and the newest of values set within 100 ms', async () =
 
   const results = Promise.all([link.setEv(1), link.setEv(2), link.setEv(3)]);
 
-  expect(await settlePromise(results)).toEqual([
+  expect(await waitForResult(results)).toEqual([
     'accepted',
     'superseded',
     'accepted',
@@ -61,7 +58,7 @@ it('reports a started recording as accepted when its reply was lost', async () =
   const {link, transports} = await createStreamingLink();
   transports.dropNextDatagram('reply');
 
-  expect(await settlePromise(link.setRecording(true))).toBe('accepted');
+  expect(await waitForResult(link.setRecording(true))).toBe('accepted');
 });
 
 describe.each([
@@ -87,7 +84,7 @@ describe.each([
     const result = startMotion(link);
     stopMotion(link);
 
-    expect(await settlePromise(result)).toBe('superseded');
+    expect(await waitForResult(result)).toBe('superseded');
     expect(receiveTimes).toEqual([]);
   });
 

@@ -1,13 +1,13 @@
 import {Buffer} from 'buffer';
 
 import {INITIAL_TELEMETRY} from '../../camera/telemetry';
+import {connectLink} from '../support/connectLink';
+import {advanceTime} from '../support/fakeClock';
 import {
-  advanceTime,
   createJoinedLink,
   createLinkFixture,
   createStreamingLink,
 } from '../support/linkFixture';
-import {connectLink} from '../support/connectLink';
 
 it('emits only the fields that changed', async () => {
   const {camera, spyOnEvent} = await createStreamingLink();
@@ -24,7 +24,7 @@ it('subscribes again to a key whose subscription was lost', async () => {
   fixture.transports.dropNextDatagram(datagram =>
     Buffer.from(datagram).includes('cam_lens_state'),
   );
-  const {link} = await connectLink(fixture, advanceTime);
+  const {link} = await connectLink(fixture);
   expect(link.getTelemetry().zoom).toBeNull();
 
   await advanceTime(1500);
@@ -69,7 +69,7 @@ it('takes the selfie pose from the yaw when it connects', async () => {
   fixture.camera.setPose({pan: 180});
   await advanceTime(500);
 
-  await connectLink(fixture, advanceTime);
+  await connectLink(fixture);
 
   expect(fixture.link.getTelemetry()).toMatchObject({
     isSelfiePose: true,

@@ -1,9 +1,8 @@
+import {advanceTime, waitForResult} from '../support/fakeClock';
 import {
-  advanceTime,
   countDecodedPictures,
   createJoinedLink,
   createStreamingLink,
-  settlePromise,
 } from '../support/linkFixture';
 
 /** Records each live view request and handshake with its time, rounded to half seconds. */
@@ -196,7 +195,7 @@ describe('a recovery handshake', () => {
 describe('before the first picture', () => {
   it('repeats the request at 8 s and the handshake at 16 s when no video arrives', async () => {
     const fixture = await createJoinedLink({faults: {busy: 'videoUnanswered'}});
-    await settlePromise(fixture.link.openDatalink(fixture.signal));
+    await waitForResult(fixture.link.openDatalink(fixture.signal));
     const steps = recordRecoverySteps(fixture);
 
     await advanceTime(16100);
@@ -207,7 +206,7 @@ describe('before the first picture', () => {
   it('repeats the request at 5 s when only inter pictures arrive', async () => {
     const fixture = await createStreamingLink();
     fixture.transports.dropNextDatagram('enableLiveView');
-    await settlePromise(fixture.link.openDatalink(fixture.signal));
+    await waitForResult(fixture.link.openDatalink(fixture.signal));
     const steps = recordRecoverySteps(fixture);
 
     await advanceTime(9000);

@@ -1,10 +1,6 @@
 import {LinkError} from '../../camera/LinkError';
-import {
-  advanceTime,
-  createJoinedLink,
-  createPairedLink,
-  settlePromise,
-} from '../support/linkFixture';
+import {advanceTime, waitForResult} from '../support/fakeClock';
+import {createJoinedLink, createPairedLink} from '../support/linkFixture';
 
 it('joins a network that appears after 60 s', async () => {
   const {transports} = await createJoinedLink({
@@ -18,7 +14,7 @@ it('reports wifiNotFound after 90 s', async () => {
   const {link, signal} = await createPairedLink({
     faults: {accessPointDelayMs: 200000, sendsBlePushes: false},
   });
-  await settlePromise(link.readWifiCredentials(signal));
+  await waitForResult(link.readWifiCredentials(signal));
   const onError = jest.fn();
 
   link.joinWifi(signal).catch(onError);
@@ -33,7 +29,7 @@ it('continues after a join that the system could not confirm', async () => {
   const {link, transports, signal} = await createJoinedLink();
   transports.conditions.wifiError = 'wifiUnconfirmed';
 
-  await expect(settlePromise(link.joinWifi(signal))).resolves.toBeUndefined();
+  await expect(waitForResult(link.joinWifi(signal))).resolves.toBeUndefined();
 });
 
 it('uses the new SSID and password after a rename and a Wi-Fi reset', async () => {
@@ -41,8 +37,8 @@ it('uses the new SSID and password after a rename and a Wi-Fi reset', async () =
   camera.setName('Stage Right');
   camera.accessPoint.resetPassword();
 
-  await settlePromise(link.readWifiCredentials(signal));
-  await settlePromise(link.joinWifi(signal));
+  await waitForResult(link.readWifiCredentials(signal));
+  await waitForResult(link.joinWifi(signal));
 
   expect(transports.getJoinedSsid()).toBe('Stage Right');
 });
@@ -51,7 +47,7 @@ it('reuses the credentials of the last join when the camera withholds them', asy
   const {link, camera, signal} = await createJoinedLink();
   camera.faults.busy = 'credentialsWithheld';
 
-  expect(await settlePromise(link.readWifiCredentials(signal))).toEqual({
+  expect(await waitForResult(link.readWifiCredentials(signal))).toEqual({
     ssid: 'Studio Left',
   });
 });
@@ -59,11 +55,11 @@ it('reuses the credentials of the last join when the camera withholds them', asy
 it('does not reuse credentials that the network rejected', async () => {
   const {link, camera, transports, signal} = await createJoinedLink();
   transports.conditions.wifiError = 'wifiFailed';
-  await settlePromise(link.joinWifi(signal).catch(() => {}));
+  await waitForResult(link.joinWifi(signal).catch(() => {}));
   camera.faults.busy = 'credentialsWithheld';
 
   await expect(
-    settlePromise(link.readWifiCredentials(signal)),
+    waitForResult(link.readWifiCredentials(signal)),
   ).rejects.toMatchObject({code: 'cameraBusy'});
 });
 
@@ -74,7 +70,7 @@ it('keeps a password that the system quotes out of the error and the log', async
     throw new LinkError('wifiFailed', `Invalid passphrase ${password}`);
   };
 
-  const error = await settlePromise(
+  const error = await waitForResult(
     link.joinWifi(signal).catch(reason => reason),
   );
 

@@ -1,6 +1,6 @@
 import type {Preset} from '../../store/presets';
-import {createShot} from '../control/connectControl';
 import {MODEL_PROFILES} from '../simulator/profiles';
+import {createShot} from './setUpControl';
 
 export const ALL_EXTRAS_ON = {
   includeEv: true,

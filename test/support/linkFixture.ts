@@ -2,22 +2,14 @@ import type {CameraSimulatorOptions} from '../simulator/CameraSimulator';
 import type {CommandName} from '../simulator/commands';
 import {attachVideoSource} from './attachVideoSource';
 import {
-  advanceUntilSettled,
   connectLink,
   createSimulatedLink,
   runBluetoothSteps,
 } from './connectLink';
-
-export const advanceTime = (durationMs: number) =>
-  jest.advanceTimersByTimeAsync(durationMs);
-
-export const settlePromise = <Result>(promise: Promise<Result>) =>
-  advanceUntilSettled(promise, advanceTime);
+import {advanceTime, waitForResult} from './fakeClock';
 
 /** A link, its simulated camera and the app's video path, on Jest's fake timers. */
 export function createLinkFixture(options?: CameraSimulatorOptions) {
-  // The cameras of earlier tests would otherwise keep running.
-  jest.clearAllTimers();
   const {link, camera, transports} = createSimulatedLink(options);
   return {
     link,
@@ -47,19 +39,19 @@ export function createLinkFixture(options?: CameraSimulatorOptions) {
 
 export async function createPairedLink(options?: CameraSimulatorOptions) {
   const fixture = createLinkFixture(options);
-  await settlePromise(runBluetoothSteps(fixture.link, fixture.camera.identity));
+  await waitForResult(runBluetoothSteps(fixture.link, fixture.camera.identity));
   return fixture;
 }
 
 export async function createJoinedLink(options?: CameraSimulatorOptions) {
   const fixture = await createPairedLink(options);
-  await settlePromise(fixture.link.readWifiCredentials(fixture.signal));
-  await settlePromise(fixture.link.joinWifi(fixture.signal));
+  await waitForResult(fixture.link.readWifiCredentials(fixture.signal));
+  await waitForResult(fixture.link.joinWifi(fixture.signal));
   return fixture;
 }
 
 export function createStreamingLink(options?: CameraSimulatorOptions) {
-  return connectLink(createLinkFixture(options), advanceTime);
+  return connectLink(createLinkFixture(options));
 }
 
 /** Advances by `durationMs` and returns the number of pictures decoded in that time. */

@@ -31,8 +31,6 @@ const HANDSHAKE_BODY =
   '0010 64006400c005140000640000019001c005140000640014006400c00514000064000101040102';
 const BASE_SEQUENCE = 0x1000;
 
-afterEach(() => jest.clearAllTimers());
-
 export function encodeRequest(request: string, sequence = 1) {
   const bytes = parseHex(request);
   const [receiver, commandSet, commandId] = bytes;

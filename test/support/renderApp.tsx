@@ -32,8 +32,6 @@ const FIRST_TELEMETRY_DELAY_MS = 1500;
 
 mockNativeComponents();
 
-afterEach(() => jest.clearAllTimers());
-
 export const advanceTime = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 

@@ -1,14 +1,18 @@
-import type {RecallResult} from '../../camera/control/CameraControl';
-import type {CameraController} from '../../camera/control/CameraController';
-import type {Shot} from '../../camera/control/shot';
-import {
-  connectControl,
-  createShot,
-  type ControlOptions,
-  type SimulatedControl,
-} from '../control/connectControl';
+import type {
+  ControlNotice,
+  RecallResult,
+} from '../../camera/control/CameraControl';
+import {CameraController} from '../../camera/control/CameraController';
+import {NO_EXTRAS, type Shot} from '../../camera/control/shot';
+import type {Pose} from '../../camera/types';
+import type {CameraSimulatorOptions} from '../simulator/CameraSimulator';
 import type {Command, CommandName} from '../simulator/commands';
-import {advanceUntilSettled} from './connectLink';
+import {recordCommands} from '../simulator/recordCommands';
+import {
+  connectLink,
+  createSimulatedLink,
+  type SimulatedLink,
+} from './connectLink';
 
 export const SUBJECT_BOX = {
   centerX: 0.7,
@@ -17,20 +21,35 @@ export const SUBJECT_BOX = {
   height: 0.3,
 };
 
-export function advanceTime(durationMs: number): Promise<void> {
-  return jest.advanceTimersByTimeAsync(durationMs);
+interface ControlOptions extends CameraSimulatorOptions {
+  pose?: Partial<Pose>;
 }
 
-export function waitForResult<Result>(
-  promise: Promise<Result>,
-): Promise<Result> {
-  return advanceUntilSettled(promise, advanceTime);
+export interface SimulatedControl extends SimulatedLink {
+  control: CameraController;
+  /** The control commands that the camera has received since it was connected. */
+  commands: Command[];
+  notices: ControlNotice[];
 }
 
-export function setUpControl(
-  options: ControlOptions = {},
-): Promise<SimulatedControl> {
-  return connectControl(options, advanceTime);
+/** A CameraController on the real link, streaming from a simulated camera. */
+export async function setUpControl({
+  pose = {},
+  ...cameraOptions
+}: ControlOptions = {}): Promise<SimulatedControl> {
+  const simulatedLink = createSimulatedLink(cameraOptions);
+  simulatedLink.camera.setPose(pose);
+  const control = new CameraController(simulatedLink.link);
+  const notices: ControlNotice[] = [];
+  control.events.on('notice', notice => notices.push(notice));
+  await connectLink(simulatedLink);
+  const commands = recordCommands(simulatedLink.camera);
+  return {...simulatedLink, control, commands, notices};
+}
+
+/** A shot at the front, at 1× and without extras, except for `fields`. */
+export function createShot(fields: Partial<Shot>): Shot {
+  return {pan: 0, tilt: 0, zoom: 1, ...NO_EXTRAS, ...fields};
 }
 
 export function startRecall(
@@ -55,6 +74,3 @@ export function filterCommands(
 ): Command[] {
   return commands.filter(({name}) => names.includes(name));
 }
-
-// An earlier test's camera would otherwise keep streaming on the shared fake clock.
-afterEach(() => jest.clearAllTimers());
