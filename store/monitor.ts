@@ -2,10 +2,10 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {PicturePoint} from '../camera/types';
 import {updateMonitorSettings} from './monitorSettings';
+import {setVisibleScreen} from './visibleScreen';
 
-export type MonitorSheet = 'tools' | 'exposure' | 'details';
-/** At most one panel is open. */
-export type MonitorPanel = MonitorSheet | 'ev';
+/** The three sheets and the EV ruler. At most one is open. */
+type MonitorPanel = 'tools' | 'exposure' | 'details' | 'ev';
 
 /** Modes of the Monitor screen. They are not stored: the app never starts locked or hidden. */
 export interface MonitorState {
@@ -53,12 +53,20 @@ export const monitorSlice = createSlice({
         state.focusCheckCenter = initialState.focusCheckCenter;
       }
     });
+    // A mode that outlived the screen would take Android Back or the tabs from another one.
+    builder.addCase(setVisibleScreen, (state, action) =>
+      action.payload === 'Monitor'
+        ? state
+        : {...initialState, focusCheckCenter: state.focusCheckCenter},
+    );
   },
   selectors: {
     selectIsTouchLocked: state => state.isTouchLocked,
     selectIsCleanView: state => state.isCleanView,
     selectIsEvMode: state => state.panel === 'ev',
-    selectOpenSheet: ({panel}) => (panel === 'ev' ? null : panel),
+    /** A press that began before the lock can still open a sheet, which would hide the padlock. */
+    selectOpenSheet: ({panel, isTouchLocked}) =>
+      panel === 'ev' || isTouchLocked ? null : panel,
     selectFocusCheckCenter: state => state.focusCheckCenter,
   },
 });

@@ -175,7 +175,7 @@ test('the touch lock answers touches only with how to unlock', async () => {
   await tapPoint(offsetPoint(rocker, 0, -40));
 
   expect(await readCommandNames()).toEqual([]);
-  await expect(page.getByText('hold the padlock').first()).toBeVisible();
+  await expect(page.getByText('Hold the padlock').first()).toBeVisible();
 });
 
 // Last, because a box report still in flight makes the app clear tracking once more.

@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime, LANDSCAPE, setWindowSize} from '../support/renderApp';
 import {pressFingers, tapControl} from '../support/touchscreen';
+import {expectCameraAtRest} from './expectCameraAtRest';
 import {pressButton, renderMonitorScreen} from './renderMonitorScreen';
 
 /** In portrait the joystick is 124 pt wide and the rocker 116 pt high. */
@@ -71,7 +72,7 @@ describe('joystick and rocker', () => {
     touches.forEach(touch => touch.moveFingers({x: 2, y: -2}));
     await advanceTime(300);
 
-    expect(app.camera.isAtRest()).toBe(true);
+    await expectCameraAtRest(app.camera);
   });
 
   it('send nothing for a thumb that lands off centre and wobbles by 3%', async () => {
@@ -97,7 +98,7 @@ describe('joystick and rocker', () => {
       await advanceTime(600);
 
       expect(camera.getPose()[axis]).toBeGreaterThan(startValue);
-      expect(camera.isAtRest()).toBe(true);
+      await expectCameraAtRest(camera);
     },
   );
 });

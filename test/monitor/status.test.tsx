@@ -77,9 +77,7 @@ describe('the touch lock', () => {
     });
 
     expect(services.navigator.state.tab).toBe('Monitor');
-    expect(getToast().text).toBe(
-      'Locked — hold the padlock for 1 second to unlock',
-    );
+    expect(getToast().text).toBe('Hold the padlock for 1 second to unlock');
   });
 
   it('stays on after a hold of less than 1 s', async () => {

@@ -67,11 +67,10 @@ export const messages = {
   lock: {
     label: 'Touch lock',
     unlock: 'Unlock',
-    unlockHint: 'Locked — hold the padlock for 1 second to unlock',
+    unlockHint: 'Hold the padlock for 1 second to unlock',
   },
   details: {
     title: 'Camera details',
-    connection: 'Connection',
     battery: 'Battery',
     charging: 'Charging',
     temperature: 'Temperature',

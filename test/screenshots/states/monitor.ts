@@ -1,5 +1,6 @@
 import {expect, type Page, test} from '@playwright/test';
 
+import {NO_EXTRAS} from '../../../camera/control/shot';
 import {
   applyScenario,
   expectStoreState,
@@ -15,7 +16,7 @@ import type {ScreenState} from '../ScreenState';
 const PRESETS = [
   {slot: 'A', label: 'Wide', pan: 0, tilt: 0, zoom: 1},
   {slot: 'B', label: 'Host', pan: -17.5, tilt: -6, zoom: 2},
-  {slot: 'C', label: 'Guest medium', pan: 17, tilt: -6, zoom: 2},
+  {slot: 'C', label: 'Guest', pan: 17, tilt: -6, zoom: 2},
 ];
 const ALL_SCOPES = {waveform: true, histogram: true, vectorscope: true};
 /** Longer than the three reconnect attempts. */
@@ -35,21 +36,15 @@ const tapButton = (name: string) => (page: Page) => getButton(page, name).tap();
 const waitForText = (text: string) => (page: Page) =>
   expect(page.getByText(text).first()).toBeVisible({timeout: STATE_TIMEOUT_MS});
 
-async function fillSlots(page: Page) {
+async function fillSlots(page: Page, presets = PRESETS) {
   const cameraId = await page.evaluate(() => window.panbar.camera.identity.id);
-  for (const preset of PRESETS) {
+  for (const preset of presets) {
     await dispatchAction(page, 'presets/setPreset', {
+      ...NO_EXTRAS,
       ...preset,
       cameraId,
       savedAt: new Date().toISOString(),
       thumbnail: null,
-      exposureMode: null,
-      ev: null,
-      iso: null,
-      shutter: null,
-      whiteBalanceMode: null,
-      whiteBalanceK: null,
-      afPoint: null,
     });
   }
 }
@@ -91,6 +86,15 @@ async function showEvPanel(page: Page) {
 export const states: ScreenState[] = [
   createState('live', {isMainState: true}),
   {name: 'monitor-empty-slots', openState: page => openMonitor(page)},
+  createState('long-labels', {
+    steps: [
+      page =>
+        fillSlots(
+          page,
+          PRESETS.map(preset => ({...preset, label: 'Guest medium'})),
+        ),
+    ],
+  }),
   createState('recording', {
     isMainState: true,
     steps: [tapButton('Start recording'), waitForText('00:01')],

@@ -26,11 +26,6 @@ export const DetailsSheet: FC<{onClose: () => void}> = ({onClose}) => {
   const isRecording = useCameraValue('recording');
   const canRecenter = useIsFeatureAvailable('recenter');
 
-  const disconnect = (): void => {
-    dispatch(disconnectCamera());
-    onClose();
-  };
-
   return (
     <Sheet title={camera?.name ?? messages.details.title} onClose={onClose}>
       {camera && (
@@ -53,7 +48,7 @@ export const DetailsSheet: FC<{onClose: () => void}> = ({onClose}) => {
           isCompact
           variant="danger"
           label={messages.details.disconnect}
-          onPress={disconnect}
+          onPress={() => dispatch(disconnectCamera())}
           style={styles.action}
         />
       </View>

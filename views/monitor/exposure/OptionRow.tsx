@@ -8,7 +8,8 @@ import {colors} from '../../../helpers/theme';
 import {ControlText} from '../ControlText';
 import {overlayStyles} from '../overlayStyles';
 
-const MINIMUM_OPTION_WIDTH = 56;
+/** Holds one character at the largest text size, with some space around the label. */
+const WIDTH_PER_CHARACTER = 10;
 /** An even count cuts an option in half at each end, which shows that the row scrolls. */
 const VISIBLE_OPTION_COUNT = 4;
 const STRIP_PADDING = 4;
@@ -37,7 +38,7 @@ export const OptionRow = <Value,>({
   const [stripWidth, setStripWidth] = useState(0);
   const selectedIndex = options.findIndex(option => option.value === value);
   const optionWidth = Math.max(
-    MINIMUM_OPTION_WIDTH,
+    ...options.map(option => option.label.length * WIDTH_PER_CHARACTER),
     stripWidth / VISIBLE_OPTION_COUNT,
   );
 
@@ -54,39 +55,50 @@ export const OptionRow = <Value,>({
       <AppText maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
       </AppText>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        role="radiogroup"
-        aria-label={label}
-        showsHorizontalScrollIndicator={false}
-        onLayout={event => setStripWidth(event.nativeEvent.layout.width)}
-        style={styles.strip}
-        contentContainerStyle={styles.options}>
-        {options.map((option, index) => (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-label={`${label} ${option.label}`}
-            aria-checked={index === selectedIndex}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.option, {width: optionWidth}]}>
-            <View
-              style={[
-                overlayStyles.centered,
-                styles.chip,
-                index === selectedIndex && styles.selectedChip,
-              ]}>
-              <ControlText
-                variant="number"
-                color={index === selectedIndex ? 'accent' : 'textSecondary'}>
-                {option.label}
-              </ControlText>
-            </View>
-          </Touchable>
-        ))}
-      </ScrollView>
+      <View style={styles.strip}>
+        {' '}
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          role="radiogroup"
+          aria-label={label}
+          showsHorizontalScrollIndicator={false}
+          onLayout={event => setStripWidth(event.nativeEvent.layout.width)}
+          contentContainerStyle={styles.options}>
+          {options.map((option, index) => (
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-label={`${label} ${option.label}`}
+              aria-checked={index === selectedIndex}
+              disabled={disabled}
+              onPress={() => onChange(option.value)}
+              style={[styles.option, {width: optionWidth}]}>
+              <View
+                style={[
+                  overlayStyles.centered,
+                  styles.chip,
+                  index === selectedIndex && styles.selectedChip,
+                ]}>
+                <ControlText
+                  variant="number"
+                  color={index === selectedIndex ? 'accent' : 'textSecondary'}>
+                  {option.label}
+                </ControlText>
+              </View>
+            </Touchable>
+          ))}
+        </ScrollView>
+        {options.length > VISIBLE_OPTION_COUNT && (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              overlayStyles.untouchable,
+              styles.edgeFade,
+            ]}
+          />
+        )}
+      </View>
     </View>
   );
 };
@@ -101,7 +113,15 @@ const styles = StyleSheet.create({
   },
   label: {width: 64},
   options: {flexGrow: 1, paddingHorizontal: STRIP_PADDING},
-  strip: {flex: 1, borderRadius: 12, backgroundColor: colors.background},
+  strip: {
+    flex: 1,
+    borderRadius: 12,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  edgeFade: {
+    boxShadow: `inset 22px 0 14px -8px ${colors.background}, inset -22px 0 14px -8px ${colors.background}`,
+  },
   option: {flexGrow: 1, paddingVertical: STRIP_PADDING},
   chip: {flex: 1, borderRadius: 8},
   selectedChip: {backgroundColor: colors.track},

@@ -31,7 +31,7 @@ export const LARGE_ARC: ArcMetrics = {
   bottomMargin: 16,
 };
 
-export const RECALL_BUTTON_SIZE = 52;
+const RECALL_BUTTON_SIZE = 52;
 /** Between the joystick, the rocker and the control above them. */
 export const ARC_GAP = 10;
 const EV_PANEL_WIDTH = 90;

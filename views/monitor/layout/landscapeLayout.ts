@@ -15,7 +15,7 @@ import {
   WIDE_PICTURE,
 } from './metrics';
 import {computeOverlayLayout} from './overlayLayout';
-import {createRect, getBottom, getRight} from './rects';
+import {createRect, getBottom, getRight, moveEdges} from './rects';
 import {computeCornerScopeSize} from './scopeLayout';
 import {computeBodyArea, computeTopBarLayout} from './topBarLayout';
 import type {ControlLayout, LayoutInput, MonitorLayout} from './types';
@@ -70,16 +70,17 @@ export function computeLandscapeLayout(input: LayoutInput): MonitorLayout {
   const picture = fitRect(WIDE_PICTURE, liveView);
   const content = computeBodyArea(input);
   const controls = computeControls(content, picture, liveView.height);
+  const top = Math.max(content.y, picture.y + GAP);
   const vectorscopeCorner = computeVectorscopeCorner(
-    content,
+    moveEdges(content, {top}),
     picture,
     controls,
   );
   const area = createRect({
     left: controls.exposureReadouts.x,
-    top: content.y,
+    top,
     right: Math.min(controls.arc.storeButtons.A.x, vectorscopeCorner.x) - GAP,
-    bottom: controls.exposureReadouts.y - GAP,
+    bottom: Math.min(controls.exposureReadouts.y, getBottom(picture)) - GAP,
   });
   return {
     liveView,

@@ -66,8 +66,9 @@ export const RecordButton: FC<{isNarrow: boolean}> = ({isNarrow}) => {
 const styles = StyleSheet.create({
   button: {height: MINIMUM_TOUCH_SIZE, justifyContent: 'center'},
   pill: {gap: 8, height: 40, paddingLeft: 5},
+  // White text needs the darker red for a contrast of 4.5:1.
   recordingPill: {
-    backgroundColor: colors.recording,
+    backgroundColor: colors.danger,
     borderColor: colors.recording,
   },
   ring: {width: 28, height: 28, borderWidth: 2, borderColor: colors.onDanger},
