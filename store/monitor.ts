@@ -8,7 +8,7 @@ import {setVisibleScreen} from './visibleScreen';
 type MonitorPanel = 'tools' | 'exposure' | 'details' | 'ev';
 
 /** Modes of the Monitor screen. They are not stored: the app never starts locked or hidden. */
-export interface MonitorState {
+interface MonitorState {
   isTouchLocked: boolean;
   isCleanView: boolean;
   panel: MonitorPanel | null;

@@ -9,7 +9,7 @@ import {FalseColorLegend} from '../tools/FalseColorLegend';
 import {ScopePanels} from '../tools/ScopePanels';
 import {getRectStyle} from './layout/getRectStyle';
 import type {OverlayLayout} from './layout/types';
-import {selectHasLegend, selectHasScopes} from './layout/useMonitorLayout';
+import {selectHasLegend} from './layout/useMonitorLayout';
 import {BannerRow} from './notices/BannerRow';
 import {PictureBadges} from './notices/PictureBadges';
 import type {Banners} from './notices/useBanners';
@@ -26,7 +26,6 @@ export const MonitorOverlays: FC<MonitorOverlaysProps> = ({
   layout,
   banners,
 }) => {
-  const hasScopes = useAppSelector(selectHasScopes);
   const hasLegend = useAppSelector(selectHasLegend);
   const isCleanView = useAppSelector(selectIsCleanView);
   const isLandscape = useIsLandscape();
@@ -36,7 +35,7 @@ export const MonitorOverlays: FC<MonitorOverlaysProps> = ({
       <BannerRow rect={layout.banner} {...banners} />
       <StatusPanel rect={layout.status} />
       <PictureBadges rect={layout.badges} />
-      {hasScopes && <ScopePanels rects={layout.scopes} />}
+      <ScopePanels rects={layout.scopes} />
       {hasLegend && <FalseColorLegend style={getRectStyle(layout.legend)} />}
       {!isCleanView && (
         <View

@@ -107,7 +107,9 @@ export const messages = {
     exitPlayback: 'Return to live view',
   },
   banners: {
-    overheat: 'Camera is hot and may shut down. Shade it or add a fan.',
+    // The no-break spaces make a narrow banner wrap between the sentences.
+    overheat:
+      'Camera is hot and may shut down. Shade\xa0it\xa0or\xa0add\xa0a\xa0fan.',
     needsWifi: 'This camera needs Wi-Fi for control.',
     heatReminder: 'On for 45 minutes. Keep the camera cool.',
     dismiss: 'Dismiss',

@@ -4,7 +4,7 @@ import type {PresetSlot} from '../../../store/presets';
 import {createRect, createSquare, getBottom, getRight} from './rects';
 import type {ArcLayout} from './types';
 
-export interface ArcMetrics {
+interface ArcMetrics {
   joystickSize: number;
   recallRadius: number;
   storeRadius: number;

@@ -82,10 +82,18 @@ export function computeLandscapeLayout(input: LayoutInput): MonitorLayout {
     right: Math.min(controls.arc.storeButtons.A.x, vectorscopeCorner.x) - GAP,
     bottom: Math.min(controls.exposureReadouts.y, getBottom(picture)) - GAP,
   });
+  const overlays = computeOverlayLayout(
+    {area, picture, vectorscopeCorner},
+    input,
+  );
   return {
     liveView,
     topBar: computeTopBarLayout(input),
     controls,
-    overlays: computeOverlayLayout({area, picture, vectorscopeCorner}, input),
+    // The legend lines up with the readouts under it.
+    overlays: {
+      ...overlays,
+      legend: {...overlays.legend, x: area.x, width: READOUTS_WIDTH},
+    },
   };
 }

@@ -19,6 +19,7 @@ const SCREENS = [
   [640, 360, {bottom: 16, left: 24}],
   [1024, 768, {top: 24, bottom: 20}],
 ];
+const ALL_SCOPES = ['waveform', 'histogram', 'vectorscope'];
 const VARIATIONS = {
   mode: ['controls', 'sheet'],
   pictureSize: [
@@ -28,7 +29,7 @@ const VARIATIONS = {
   ],
   bannerHeight: [0, 36, 44],
   hasLegend: [false, true],
-  hasScopes: [false, true],
+  scopeKinds: [[], ALL_SCOPES],
 };
 
 /** One input for each combination of VARIATIONS. The first has no overlay. */
@@ -61,8 +62,10 @@ const listShownRects = input =>
       path !== '.liveView' &&
       (input.bannerHeight > 0 || !path.includes('banner')) &&
       (input.hasLegend || !path.includes('legend')) &&
-      (input.hasScopes || !path.includes('scopes')) &&
-      !((input.hasScopes || input.hasLegend) && path.includes('status')),
+      !(
+        (input.scopeKinds.length > 0 || input.hasLegend) &&
+        path.includes('status')
+      ),
   );
 
 /** Parts that replace each other, and round buttons whose squares meet only at the corners. */
@@ -128,7 +131,7 @@ describe.each(SCREENS)('at %i×%i', (width, height, insets) => {
       ...inputs[0],
       bannerHeight: 44,
       hasLegend: true,
-      hasScopes: true,
+      scopeKinds: ALL_SCOPES,
     });
 
     expect(crowded).toMatchObject({
@@ -142,7 +145,21 @@ describe.each(SCREENS)('at %i×%i', (width, height, insets) => {
 it('docks the scopes under a wide picture on a tall phone', () => {
   const [input] = listInputs(390, 761, {top: 47});
 
-  const {overlays} = computeMonitorLayout({...input, hasScopes: true});
+  const {overlays} = computeMonitorLayout({...input, scopeKinds: ALL_SCOPES});
 
-  expect(overlays.scopes.waveform).toMatchObject({x: 12, y: 382, height: 97});
+  expect(overlays.scopes.waveform).toMatchObject({x: 12, y: 382, height: 98});
+});
+
+it.each([
+  ['the whole dock', 390, 761, {x: 12, width: 366}],
+  ['the top left corner', 844, 390, {x: 87, y: 56}],
+])('gives a histogram alone %s', (_position, width, height, expected) => {
+  const [input] = listInputs(width, height, {});
+
+  const {overlays} = computeMonitorLayout({
+    ...input,
+    scopeKinds: ['histogram'],
+  });
+
+  expect(overlays.scopes.histogram).toMatchObject(expected);
 });

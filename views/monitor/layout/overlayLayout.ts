@@ -29,7 +29,7 @@ export function excludeBannerRow(area: Rect, bannerHeight: number): Rect {
  */
 export function computeOverlayLayout(
   {area, picture, vectorscopeCorner}: OverlaySpace,
-  {bannerHeight, hasLegend, hasScopes}: LayoutInput,
+  {bannerHeight, hasLegend, scopeKinds}: LayoutInput,
 ): OverlayLayout {
   const centerX = getCenter(picture).x;
   const banner = {...area, height: bannerHeight};
@@ -40,6 +40,7 @@ export function computeOverlayLayout(
     bottom: toast.y - SMALL_GAP,
   });
   const {scopes, badges} = computeCornerScopes(
+    scopeKinds,
     scopeArea,
     computeCornerScopeSize(picture.width),
     vectorscopeCorner,
@@ -49,7 +50,7 @@ export function computeOverlayLayout(
     banner,
     scopes,
     badges: limitWidth(
-      hasScopes ? badges : scopeArea,
+      scopeKinds.length > 0 ? badges : scopeArea,
       MAXIMUM_BADGES_WIDTH,
       centerX,
     ),

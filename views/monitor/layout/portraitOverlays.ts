@@ -28,7 +28,7 @@ export function computePortraitOverlays(
   const pictureOverlays = computeOverlayLayout(space, {
     ...input,
     bannerHeight: 0,
-    hasScopes: false,
+    scopeKinds: [],
   });
   const banner = {...dock, height: input.bannerHeight};
   const scopeArea = excludeBannerRow(dock, input.bannerHeight);
@@ -40,8 +40,8 @@ export function computePortraitOverlays(
   return {
     ...pictureOverlays,
     banner,
-    scopes: computeDockedScopes(scopeArea),
-    toast: input.hasScopes ? pictureOverlays.toast : dockedToast,
+    scopes: computeDockedScopes(input.scopeKinds, scopeArea),
+    toast: input.scopeKinds.length > 0 ? pictureOverlays.toast : dockedToast,
     status: space.area,
   };
 }

@@ -1,14 +1,22 @@
 import type {Rect, Size} from '../../../helpers/geometry';
+import type {ScopeKind} from '../../../scopes/ScopeWorker';
 import {BADGE_HEIGHT, GAP, SMALL_GAP} from './metrics';
 import {getBottom, getRight, moveEdges} from './rects';
 import type {ScopeLayout} from './types';
 
 const SCOPE_WIDTH_FRACTION = 0.3;
 const CORNER_ASPECT_RATIO = 1.9;
-const DOCKED_ASPECT_RATIO = 1.2;
+const DOCK_ASPECT_RATIO = 3.75;
 /** Scopes that would be flatter than this when stacked stand side by side. */
 const MAXIMUM_ASPECT_RATIO = 2.8;
 const MINIMUM_STACKED_HEIGHT = 56;
+
+interface CornerPanels {
+  /** For the waveform and the histogram, the one nearest to the corner first. */
+  widePanels: [Rect, Rect];
+  vectorscope: Rect;
+  badges: Rect;
+}
 
 export function computeCornerScopeSize(viewWidth: number): Size {
   const width = Math.round(viewWidth * SCOPE_WIDTH_FRACTION);
@@ -20,20 +28,21 @@ function createTopRightSquare(area: Rect, size: number): Rect {
   return {x: getRight(area) - size, y: area.y, width: size, height: size};
 }
 
-function stackScopes(area: Rect, size: Size, corner?: Rect): ScopeLayout {
-  const waveform = {...area, ...size};
-  const histogram = {...waveform, y: getBottom(waveform) + SMALL_GAP};
+function stackScopes(area: Rect, size: Size, corner?: Rect): CornerPanels {
+  const first = {...area, ...size};
+  const second = {...first, y: getBottom(first) + SMALL_GAP};
   const vectorscope = corner ?? createTopRightSquare(area, size.height);
   return {
-    scopes: {waveform, histogram, vectorscope},
+    widePanels: [first, second],
+    vectorscope,
     badges: moveEdges(area, {
-      left: getRight(waveform) + SMALL_GAP,
+      left: getRight(first) + SMALL_GAP,
       right: Math.min(getRight(area), vectorscope.x - SMALL_GAP),
     }),
   };
 }
 
-function alignScopesInRow(area: Rect, size: Size, corner?: Rect): ScopeLayout {
+function alignScopesInRow(area: Rect, size: Size, corner?: Rect): CornerPanels {
   const row = moveEdges(area, {
     bottom: Math.min(
       area.y + size.height,
@@ -42,19 +51,21 @@ function alignScopesInRow(area: Rect, size: Size, corner?: Rect): ScopeLayout {
   });
   const vectorscope = corner ?? createTopRightSquare(row, row.height);
   const pairWidth = Math.min(row.width, vectorscope.x - SMALL_GAP - row.x);
-  const waveform = {
+  const first = {
     ...row,
     width: Math.min(size.width, (pairWidth - SMALL_GAP) / 2),
   };
-  const histogram = {...waveform, x: getRight(waveform) + SMALL_GAP};
+  const second = {...first, x: getRight(first) + SMALL_GAP};
   return {
-    scopes: {waveform, histogram, vectorscope},
+    widePanels: [first, second],
+    vectorscope,
     badges: moveEdges(area, {top: getBottom(row) + SMALL_GAP}),
   };
 }
 
-/** `vectorscopeCorner` is a place for the vectorscope outside `area`. */
+/** `vectorscopeCorner` is a rectangle for the vectorscope outside `area`. */
 export function computeCornerScopes(
+  kinds: readonly ScopeKind[],
   area: Rect,
   size: Size,
   vectorscopeCorner?: Rect,
@@ -63,23 +74,32 @@ export function computeCornerScopes(
   const canStack =
     height >= MINIMUM_STACKED_HEIGHT &&
     size.width / height <= MAXIMUM_ASPECT_RATIO;
-  return canStack
+  const {widePanels, vectorscope, badges} = canStack
     ? stackScopes(area, {...size, height}, vectorscopeCorner)
     : alignScopesInRow(area, size, vectorscopeCorner);
+  const scopes = Object.fromEntries(
+    kinds.map((kind, index) => [
+      kind,
+      kind === 'vectorscope' ? vectorscope : widePanels[index],
+    ]),
+  );
+  return {scopes, badges};
 }
 
-/** Three equal panels across the top of `area`. */
-export function computeDockedScopes(area: Rect): ScopeLayout['scopes'] {
-  const width = (area.width - 2 * GAP) / 3;
-  const computePanel = (index: number): Rect => ({
-    x: area.x + index * (width + GAP),
-    y: area.y,
-    width,
-    height: Math.min(area.height, Math.round(width / DOCKED_ASPECT_RATIO)),
-  });
-  return {
-    waveform: computePanel(0),
-    histogram: computePanel(1),
-    vectorscope: computePanel(2),
-  };
+/** The scopes share the width of `area`. Their height does not depend on their number. */
+export function computeDockedScopes(
+  kinds: readonly ScopeKind[],
+  area: Rect,
+): ScopeLayout['scopes'] {
+  const pitch = (area.width + GAP) / kinds.length;
+  const height = Math.min(
+    area.height,
+    Math.round(area.width / DOCK_ASPECT_RATIO),
+  );
+  return Object.fromEntries(
+    kinds.map((kind, index) => [
+      kind,
+      {x: area.x + index * pitch, y: area.y, width: pitch - GAP, height},
+    ]),
+  );
 }

@@ -14,7 +14,8 @@ export interface LayoutInput {
   /** 0 when no banner is shown. */
   bannerHeight: number;
   hasLegend: boolean;
-  hasScopes: boolean;
+  /** The scopes to show, in the order of SCOPE_KINDS. */
+  scopeKinds: readonly ScopeKind[];
 }
 
 export interface TopBarLayout {
@@ -44,7 +45,7 @@ export interface ControlLayout {
 }
 
 export interface ScopeLayout {
-  scopes: Record<ScopeKind, Rect>;
+  scopes: Partial<Record<ScopeKind, Rect>>;
   /** The frozen label and the focus check badge. */
   badges: Rect;
 }

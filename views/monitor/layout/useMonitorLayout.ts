@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {type LayoutChangeEvent, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {shallowEqual} from 'react-redux';
 
 import {useIsLandscape} from '../../../components/useIsLandscape';
 import type {Size} from '../../../helpers/geometry';
-import {SCOPE_KINDS} from '../../../scopes/ScopeWorker';
+import {SCOPE_KINDS, type ScopeKind} from '../../../scopes/ScopeWorker';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsCleanView, selectOpenSheet} from '../../../store/monitor';
 import {selectMonitorSettings} from '../../../store/monitorSettings';
@@ -27,9 +28,10 @@ const selectAreAidsShown = (state: RootState): boolean =>
 export const selectHasLegend = (state: RootState): boolean =>
   selectAreAidsShown(state) && selectMonitorSettings(state).falseColor;
 
-export const selectHasScopes = (state: RootState): boolean =>
-  selectAreAidsShown(state) &&
-  SCOPE_KINDS.some(kind => selectMonitorSettings(state)[kind]);
+const selectShownScopes = (state: RootState): ScopeKind[] =>
+  SCOPE_KINDS.filter(
+    kind => selectAreAidsShown(state) && selectMonitorSettings(state)[kind],
+  );
 
 interface MeasuredLayout {
   layout: MonitorLayout;
@@ -46,7 +48,7 @@ export function useMonitorLayout(bannerHeight: number): MeasuredLayout {
   const mode = useAppSelector(selectLayoutMode);
   const pictureSize = useAppSelector(selectPictureSize);
   const hasLegend = useAppSelector(selectHasLegend);
-  const hasScopes = useAppSelector(selectHasScopes);
+  const scopeKinds = useAppSelector(selectShownScopes, shallowEqual);
 
   const layout = computeMonitorLayout({
     screenSize: {width, height},
@@ -56,7 +58,7 @@ export function useMonitorLayout(bannerHeight: number): MeasuredLayout {
     pictureSize,
     bannerHeight,
     hasLegend,
-    hasScopes,
+    scopeKinds,
   });
   return {layout, onLayout: event => setMeasuredSize(event.nativeEvent.layout)};
 }

@@ -12,7 +12,7 @@ import {type TapListener, TapSequence} from './TapSequence';
 
 const HOLD_DURATION_MS = 500;
 
-export interface LiveViewListener extends TapListener {
+interface LiveViewListener extends TapListener {
   /** Taps and holds count only on the picture; drags and pinches also on the black bars. */
   isOnPicture(point: Point): boolean;
   onHold(point: Point): void;

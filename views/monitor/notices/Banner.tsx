@@ -58,6 +58,5 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     fontSize: 12,
     lineHeight: 15,
-    letterSpacing: -0.2,
   },
 });

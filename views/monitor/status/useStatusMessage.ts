@@ -18,7 +18,7 @@ interface StatusAction {
   onPress: () => void;
 }
 
-export interface StatusMessage {
+interface StatusMessage {
   icon: IconName;
   iconColor?: ColorRole;
   title: string;

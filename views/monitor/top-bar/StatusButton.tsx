@@ -86,5 +86,5 @@ export const StatusButton: FC<{showsModel: boolean}> = ({showsModel}) => {
 const styles = StyleSheet.create({
   button: {maxWidth: '100%', justifyContent: 'center'},
   dot: {width: 8, height: 8, borderRadius: 4},
-  status: {flexShrink: 0, marginRight: 2},
+  status: {flexShrink: 0},
 });
