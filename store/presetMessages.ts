@@ -7,6 +7,7 @@ export const presetMessages = {
   noControl: 'No camera to control',
   waitingForRest: 'Saving when the camera stops…',
   stillMoving: 'Not saved — the camera was still moving',
+  linkLost: 'Not saved — the camera disconnected',
   saved: (slot: PresetSlot, limits: string[]): string =>
     limits.length === 0
       ? `Saved to ${slot}`

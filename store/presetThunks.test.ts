@@ -90,6 +90,17 @@ describe('storePreset', () => {
     expect(getToast().text).toBe('Not saved — the camera was still moving');
   });
 
+  it('says so when the link is lost before the camera settles', async () => {
+    const {store, camera, getToast} = await launchConnectedStore();
+    camera.powerOff();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    store.dispatch(storePreset('A'));
+    await jest.advanceTimersByTimeAsync(1500);
+
+    expect(getToast().text).toBe('Not saved — the camera disconnected');
+  });
+
   it('stores nothing without a camera', async () => {
     const {store, getToast} = await launchStore();
 

@@ -40,7 +40,7 @@ export const checkPresetsUnlocked =
 
 const captureSettledShot =
   (): AppThunk<Promise<Shot | null>> =>
-  async (dispatch, _getState, {control}) => {
+  async (dispatch, getState, {control}) => {
     const toastTimer = setTimeout(
       () =>
         dispatch(
@@ -51,7 +51,10 @@ const captureSettledShot =
     const shot = await control.captureShot();
     clearTimeout(toastTimer);
     if (shot === null) {
-      dispatch(showToast({tone: 'error', text: presetMessages.stillMoving}));
+      const text = selectIsControlAvailable(getState())
+        ? presetMessages.stillMoving
+        : presetMessages.linkLost;
+      dispatch(showToast({tone: 'error', text}));
     }
     return shot;
   };

@@ -1,11 +1,7 @@
 import type {VideoCodec} from './VideoDecoder';
 
 export type ParameterSetKind = 'vps' | 'sps' | 'pps';
-export type NalUnitKind =
-  | ParameterSetKind
-  | 'keyframeSlice'
-  | 'interSlice'
-  | 'other';
+type NalUnitKind = ParameterSetKind | 'keyframeSlice' | 'interSlice' | 'other';
 
 /** Only a parameter set identifies the codec: slice headers such as 0x28 and 0x41 are valid in both. */
 const CODEC_BY_FIRST_BYTE: Partial<Record<number, VideoCodec>> = {

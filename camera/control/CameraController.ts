@@ -52,6 +52,7 @@ export class CameraController implements CameraControl {
       parts.zoom.stopZoom();
       parts.tracker.resendUnansweredClear();
       parts.pendingSettings.resendPersistentChanges();
+      this.recall.restoreGimbalSettings();
     });
   }
 
@@ -114,7 +115,7 @@ export class CameraController implements CameraControl {
     if (this.parts.features.isSupported('tracking')) {
       this.releaseStick();
       this.cancelPresetOperations();
-      this.parts.gimbal.expectTracking();
+      this.parts.gimbal.recordTrackingStart();
       this.parts.tracker.startTracking(box);
     }
   }

@@ -8,3 +8,8 @@ export function isAnswered(result: CommandResult): boolean {
 export function isRefusal(result: CommandResult): boolean {
   return isAnswered(result) && result !== 'accepted';
 }
+
+/** A refusal or a missing reply. A superseded command leaves the outcome to its successor. */
+export function isFailure(result: CommandResult): boolean {
+  return result !== 'accepted' && result !== 'superseded';
+}

@@ -69,6 +69,13 @@ export class RecallEngine {
     }
   }
 
+  /** Repeats a restore that the camera has not answered. A running recall restores at its end. */
+  restoreGimbalSettings(): void {
+    if (!this.isRecalling()) {
+      this.settingsOverride.restoreSettings();
+    }
+  }
+
   discardGimbalSettings(): void {
     this.settingsOverride.discardUserSettings();
   }

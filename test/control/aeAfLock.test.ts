@@ -195,3 +195,16 @@ it.each(['wrongState', 'notApplied'])(
     expect(notices).toContainEqual({type: 'lockFailed'});
   },
 );
+
+it('ends with a notice when its first command is lost in an outage', async () => {
+  const {control, transports, notices} = await setUpControl();
+  transports.conditions.isOutage = true;
+  control.lockAeAf(POINT);
+  await advanceTime(500);
+
+  transports.conditions.isOutage = false;
+  await advanceTime(LOCK_DURATION_MS);
+
+  expect(control.getState().aeAfLocked).toBe(false);
+  expect(notices).toContainEqual({type: 'lockFailed'});
+});

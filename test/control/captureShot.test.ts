@@ -1,5 +1,5 @@
 import {advanceTime, waitForResult} from '../support/fakeClock';
-import {setUpControl, startRecall} from '../support/setUpControl';
+import {setUpControl, startRecall, SUBJECT_BOX} from '../support/setUpControl';
 
 it('returns every field, unclamped and without delay, from a camera at rest', async () => {
   const {control} = await setUpControl({pose: {pan: -150, tilt: 100, zoom: 6}});
@@ -46,6 +46,15 @@ it('waits for the end of a slow recall', async () => {
     pan: 40,
     zoom: 2,
   });
+});
+
+it('waits for the motion of tracking that has just started', async () => {
+  const {control} = await setUpControl();
+  control.startTracking(SUBJECT_BOX);
+
+  const shot = await waitForResult(control.captureShot());
+
+  expect(shot.pan).toBeGreaterThan(10);
 });
 
 it('holds settings that were changed just before', async () => {

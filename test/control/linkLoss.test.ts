@@ -107,16 +107,15 @@ it('ends tracking when the link is lost', async () => {
   expect(control.getState().trackingBox).toBeNull();
 });
 
-it('restores the gimbal speed of a recall that a lost link ended, on the next input', async () => {
+it('restores the gimbal speed of a recall that a lost link ended', async () => {
   const {control, camera, link, transports} = await setUpControl({
     settings: {gimbalSpeed: 'slow'},
   });
   startRecall(control, {pan: 90}, 8000);
   await advanceTime(1000);
   await runOutage(transports, 4000);
-  await reopenDatalink(link);
 
-  control.setStickInput({pan: 0.5, tilt: 0});
+  await reopenDatalink(link);
 
   expect(camera.settings.gimbalSpeed).toBe('slow');
 });

@@ -1,7 +1,7 @@
 import {ignoreAbortError, waitForDelay} from '../../../helpers/async';
 import type {CameraTelemetry} from '../../telemetry';
 import type {PicturePoint} from '../../types';
-import {isRefusal} from '../commandResult';
+import {isFailure} from '../commandResult';
 import type {ControlContext} from '../ControlContext';
 import type {FocusController} from '../FocusController';
 import {pollUntil} from '../pollUntil';
@@ -138,7 +138,7 @@ export class AeAfLock {
     );
     const isMetering = this.isHoldingExposure() || this.isHoldingIso();
     const isLocked =
-      !results.some(isRefusal) &&
+      !results.some(isFailure) &&
       (!isMetering || (await this.lockExposure(lock)));
     if (!isLocked) {
       this.releaseLock();
@@ -159,7 +159,7 @@ export class AeAfLock {
         [() => this.exposure.setIso(metered.iso)],
         signal,
       );
-      return !isRefusal(result);
+      return !isFailure(result);
     }
     const results = await runCommandSequence(
       [
@@ -172,7 +172,7 @@ export class AeAfLock {
     const isManual = (): boolean =>
       link.getTelemetry().exposureMode === 'manual';
     if (
-      results.some(isRefusal) ||
+      results.some(isFailure) ||
       !(await pollUntil(isManual, {signal, timeoutMs: CONFIRMATION_TIMEOUT_MS}))
     ) {
       return false;

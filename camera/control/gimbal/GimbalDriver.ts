@@ -78,8 +78,9 @@ export class GimbalDriver {
     return this.link.recenterGimbal();
   }
 
-  /** Call it when tracking starts, so that its motion is not taken for a missed stop. */
-  expectTracking(): void {
+  /** The motion that follows is no missed stop, and the reports show it late. */
+  recordTrackingStart(): void {
+    this.motionEndMs = performance.now();
     this.watchdog.disarm();
   }
 

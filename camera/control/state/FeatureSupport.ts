@@ -1,5 +1,6 @@
 import type {CommandResult} from '../../CameraLink';
 import type {CameraFeature} from '../CameraControl';
+import {isFailure} from '../commandResult';
 import type {StatePublisher} from './StatePublisher';
 
 /** Reports failed commands, and remembers the features that the camera does not support. */
@@ -12,11 +13,7 @@ export class FeatureSupport {
 
   /** Only `unsupported` disables the feature: every other failure depends on the camera's state. */
   reportResult(feature: CameraFeature, result: CommandResult): void {
-    if (
-      result === 'accepted' ||
-      result === 'superseded' ||
-      !this.isSupported(feature)
-    ) {
+    if (!isFailure(result) || !this.isSupported(feature)) {
       return;
     }
     if (result === 'unsupported') {
