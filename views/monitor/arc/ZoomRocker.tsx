@@ -68,7 +68,7 @@ export const ZoomRocker: FC<{rect: Rect}> = ({rect}) => {
           overlayStyles.surface,
           overlayStyles.round,
         ]}
-      />{' '}
+      />
       <Adjustable
         label={messages.arc.zoom}
         valueText={zoomText}

@@ -56,7 +56,6 @@ export const OptionRow = <Value,>({
         {label}
       </AppText>
       <View style={styles.strip}>
-        {' '}
         <ScrollView
           ref={scrollRef}
           horizontal

@@ -53,7 +53,6 @@ export const Padlock: FC<{rect: Rect}> = ({rect}) => {
 
   return (
     <>
-      {' '}
       <MultiTouchButton
         aria-label={messages.lock.label}
         aria-selected={isLocked}

@@ -58,7 +58,7 @@ export const RecordButton: FC<{isNarrow: boolean}> = ({isNarrow}) => {
           color={isAvailable ? 'onDanger' : 'textDisabled'}>
           {stateText}
         </ControlText>
-      </View>{' '}
+      </View>
     </MultiTouchButton>
   );
 };
