@@ -57,7 +57,17 @@ module.exports = {
   plugins: ['import'],
   settings: {'import/ignore': ['node_modules']},
   ignorePatterns: ['build/', '**/generated/'],
-  rules: {'react/react-in-jsx-scope': 'off'},
+  rules: {
+    'react/react-in-jsx-scope': 'off',
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'JSXExpressionContainer > Literal[value=" "], JSXText[value=/^ +$/]',
+        message: 'A space outside Text is an error on a phone.',
+      },
+    ],
+  },
   overrides: [
     {
       files: ['*.ts', '*.tsx'],
