@@ -48,6 +48,14 @@ describe('joystick and rocker', () => {
         touches.forEach(touch => touch.releaseFingers());
       },
     ],
+    [
+      'a release beside a second, resting finger',
+      ({touches}) =>
+        touches.forEach(touch => {
+          touch.addFinger({x: 22, y: 30});
+          touch.releaseFinger(0);
+        }),
+    ],
     ['touch lock', () => tapControl('Touch lock')],
     ['rotation', () => setWindowSize(LANDSCAPE)],
     [
@@ -75,11 +83,22 @@ describe('joystick and rocker', () => {
     await expectCameraAtRest(app.camera);
   });
 
-  it('send nothing for a thumb that lands off centre and wobbles by 3%', async () => {
+  it('send nothing for a thumb that lands off centre and moves by 3%', async () => {
     const {commands} = await renderMonitorScreen();
 
     pressFingers('Joystick', {x: 72, y: 55}).moveFingers({x: 0.03 * 62});
     await advanceTime(500);
+
+    expect(commands).toEqual([]);
+  });
+
+  it('send nothing for a touch in a corner of the joystick’s square hit area', async () => {
+    const {commands} = await renderMonitorScreen();
+
+    const touch = pressFingers('Joystick', {x: 8, y: 8});
+    await touch.slideFingers(6, {x: 1});
+    touch.releaseFingers();
+    await advanceTime(300);
 
     expect(commands).toEqual([]);
   });

@@ -65,6 +65,7 @@ export function pressFingers(label: string, ...initialPoints) {
         touch.moveFingers(...offsets);
       }
     },
+    releaseFinger: (index: number) => emitTouches('up', [fingers[index]]),
     releaseFingers: () => emitTouches('up', fingers),
     cancelTouch: () => emitTouches('cancel', fingers),
   };

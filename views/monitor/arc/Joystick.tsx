@@ -3,7 +3,6 @@ import type {AccessibilityActionEvent} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
 import type {Point, Rect} from '../../../helpers/geometry';
-import {getDistance} from '../../../helpers/getDistance';
 import {useServices} from '../../../services/ServicesContext';
 import {selectIsControlAvailable} from '../../../store/connection';
 import {useAppSelector} from '../../../store/hooks';
@@ -13,8 +12,12 @@ import {overlayStyles} from '../overlayStyles';
 import type {TouchHandlers} from '../touch/FingerTracker';
 import {TouchArea} from '../touch/TouchArea';
 import {useInputPulse} from '../touch/useInputPulse';
-import {computeKnobOffset, computeStickInput} from './deflection';
-import {JoystickFace, KNOB_SIZE_FRACTION} from './JoystickFace';
+import {
+  computeKnobOffset,
+  computeStickInput,
+  computeStickOrigin,
+} from './deflection';
+import {JoystickFace} from './JoystickFace';
 
 const ACTION_DEFLECTION = 0.4;
 const ACTIONS = [
@@ -31,21 +34,19 @@ export const Joystick: FC<{rect: Rect}> = ({rect}) => {
   const scheduleRelease = useInputPulse(disabled);
   const knobOffset = useSharedValue<Point | null>(null);
   const radius = rect.width / 2;
-  const center = {x: radius, y: radius};
-  const originRef = useRef(center);
+  const originRef = useRef<Point | null>(null);
 
   const moveKnob = (point: Point): void => {
-    const offset = computeKnobOffset(originRef.current, point, radius);
-    control.setStickInput(computeStickInput(offset));
-    knobOffset.set(offset);
+    if (originRef.current !== null) {
+      const offset = computeKnobOffset(originRef.current, point, radius);
+      control.setStickInput(computeStickInput(offset));
+      knobOffset.set(offset);
+    }
   };
 
   const handlers: TouchHandlers = {
     onStart: point => {
-      // A thumb never lands on the exact centre, and taking hold of the knob must not move the camera.
-      const isOnKnob =
-        getDistance(center, point) <= radius * KNOB_SIZE_FRACTION;
-      originRef.current = isOnKnob ? point : center;
+      originRef.current = computeStickOrigin(point, radius);
       moveKnob(point);
     },
     onMove: ([point]) => moveKnob(point),

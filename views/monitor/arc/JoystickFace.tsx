@@ -9,8 +9,8 @@ import {Icon} from '../../../components/Icon';
 import type {Point} from '../../../helpers/geometry';
 import {colors} from '../../../helpers/theme';
 import {overlayStyles} from '../overlayStyles';
+import {KNOB_SIZE_FRACTION} from './deflection';
 
-export const KNOB_SIZE_FRACTION = 0.44;
 const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
 
 interface JoystickFaceProps {

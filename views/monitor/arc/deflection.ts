@@ -1,7 +1,9 @@
 import type {StickDeflection} from '../../../camera/types';
 import type {Point} from '../../../helpers/geometry';
+import {getDistance} from '../../../helpers/getDistance';
 import {clampValue} from '../../../helpers/math';
 
+export const KNOB_SIZE_FRACTION = 0.44;
 const JOYSTICK_DEAD_ZONE = 0.06;
 /** Covers the zoom readout in the middle of the rocker. */
 const ROCKER_DEAD_ZONE = 0.15;
@@ -10,6 +12,20 @@ const ROCKER_DEAD_ZONE = 0.15;
 function applyDeadZone(value: number, deadZone: number): number {
   const magnitude = (Math.abs(value) - deadZone) / (1 - deadZone);
   return magnitude > 0 ? Math.sign(value) * magnitude : 0;
+}
+
+/**
+ * The point of zero deflection for a touch that starts at `point`. On the knob it is `point`
+ * itself, because a thumb never lands on the exact centre. It is null outside the circle: native
+ * hit areas are square, and a touch in a corner would start the gimbal at full speed.
+ */
+export function computeStickOrigin(point: Point, radius: number): Point | null {
+  const center = {x: radius, y: radius};
+  const distance = getDistance(center, point);
+  if (distance > radius) {
+    return null;
+  }
+  return distance <= radius * KNOB_SIZE_FRACTION ? point : center;
 }
 
 /** The offset from `origin` to `point` in units of `radius`, limited to a length of 1. */
@@ -24,7 +40,7 @@ export function computeKnobOffset(
   return {x: x / scale, y: y / scale};
 }
 
-/** Each axis has its own dead zone, so that a level pan does not creep in tilt. */
+/** Each axis has its own dead zone, so that a level pan does not drift in tilt. */
 export function computeStickInput(knobOffset: Point): StickDeflection {
   return {
     pan: applyDeadZone(knobOffset.x, JOYSTICK_DEAD_ZONE),

@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {formatEv} from '../../../helpers/format';
 import type {Rect} from '../../../helpers/geometry';
@@ -43,8 +43,8 @@ export const EvButton: FC<EvButtonProps> = ({
   const dispatch = useAppDispatch();
   const evText = formatEv(useCameraValue('ev'));
   const isEvMode = useAppSelector(selectIsEvMode);
-  const closedLook = isManualExposure || disabled ? 'dimmed' : 'closed';
-  const textColors = TEXT_COLORS[isEvMode ? 'open' : closedLook];
+  const closedState = isManualExposure || disabled ? 'dimmed' : 'closed';
+  const textColors = TEXT_COLORS[isEvMode ? 'open' : closedState];
 
   const pressAction = isManualExposure
     ? showToast({tone: 'info', text: messages.ev.manualReason})
@@ -60,19 +60,22 @@ export const EvButton: FC<EvButtonProps> = ({
       disabled={disabled}
       handlers={isManualExposure ? undefined : dragHandlers}
       onPress={() => dispatch(pressAction)}
-      style={[
-        getRectStyle(rect),
-        overlayStyles.surface,
-        overlayStyles.centered,
-        styles.button,
-        isEvMode && overlayStyles.active,
-      ]}>
-      <ControlText variant="number" color={textColors.value}>
-        {evText}
-      </ControlText>
-      <ControlText variant="caption" color={textColors.caption}>
-        {messages.ev.label}
-      </ControlText>
+      style={getRectStyle(rect)}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          overlayStyles.surface,
+          overlayStyles.centered,
+          styles.button,
+          isEvMode && overlayStyles.active,
+        ]}>
+        <ControlText variant="number" color={textColors.value}>
+          {evText}
+        </ControlText>
+        <ControlText variant="caption" color={textColors.caption}>
+          {messages.ev.label}
+        </ControlText>
+      </View>
     </MultiTouchButton>
   );
 };

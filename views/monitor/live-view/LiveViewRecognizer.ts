@@ -1,7 +1,7 @@
 import type {Point, Rect} from '../../../helpers/geometry';
 import {getDistance} from '../../../helpers/getDistance';
 import {createRectBetween} from '../layout/rects';
-import {TOUCH_SLOP, type TouchHandlers} from '../touch/FingerTracker';
+import type {TouchHandlers} from '../touch/FingerTracker';
 import {
   createDragMotion,
   createPinchMotion,
@@ -11,6 +11,8 @@ import {
 import {type TapListener, TapSequence} from './TapSequence';
 
 const HOLD_DURATION_MS = 500;
+/** A touch that moves less than this, in points, is stationary. */
+const TOUCH_SLOP = 10;
 
 interface LiveViewListener extends TapListener {
   /** Taps and holds count only on the picture; drags and pinches also on the black bars. */
@@ -36,10 +38,11 @@ type Phase =
 
 /**
  * Decides which gesture a touch on the live view is. A touch is in one phase at a time, so two
- * gestures never send together, and leaving a phase is the one place that releases its input.
+ * gestures never send together, and only `leavePhase` releases a phase's input.
  * Composed native recognizers would differ by platform on when a second finger ends a drag.
  */
 export class LiveViewRecognizer implements TouchHandlers {
+  readonly tracksAllFingers = true;
   private phase: Phase = {name: 'idle'};
   private readonly taps: TapSequence;
 

@@ -1,12 +1,11 @@
 import type {Point} from '../../../helpers/geometry';
 
-/** A touch that moves less than this, in points, has stayed in place. */
-export const TOUCH_SLOP = 10;
-
 /** Every `onStart` is followed by exactly one `onEnd`. Points are relative to the touch area. */
 export interface TouchHandlers {
+  /** Otherwise only the first finger counts, so that a resting one cannot inherit the touch. */
+  readonly tracksAllFingers?: boolean;
   onStart?(point: Point): void;
-  /** A finger moved, joined or left. `points` holds every finger that is down, the oldest first. */
+  /** A finger moved, was added or was released. `points` holds the tracked fingers, the oldest first. */
   onMove?(points: Point[]): void;
   onEnd?(isCancelled: boolean): void;
 }
@@ -23,11 +22,11 @@ export class FingerTracker {
 
   pressFingers(fingers: Finger[]): void {
     for (const {id, x, y} of fingers) {
-      const isFirstFinger = this.points.size === 0;
-      this.points.set(id, {x, y});
-      if (isFirstFinger) {
+      if (this.points.size === 0) {
+        this.points.set(id, {x, y});
         this.getHandlers().onStart?.({x, y});
-      } else {
+      } else if (this.getHandlers().tracksAllFingers) {
+        this.points.set(id, {x, y});
         this.reportMove();
       }
     }

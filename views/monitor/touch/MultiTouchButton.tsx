@@ -6,7 +6,7 @@ import {overlayStyles} from '../overlayStyles';
 import type {TouchHandlers} from './FingerTracker';
 import {TouchArea, type TouchAreaProps} from './TouchArea';
 
-/** A finger that slides this far, in points, gives up the press. */
+/** A finger that slides this far, in points, cancels the press. */
 export const PRESS_RETENTION_DISTANCE = 20;
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
@@ -18,7 +18,7 @@ interface MultiTouchButtonProps extends Partial<TouchAreaProps> {
 /**
  * A button that works while another finger holds the joystick or the rocker, which a Pressable
  * does not. `handlers` also receives the touch, for a button that can be dragged. The caller
- * draws the disabled look, because a translucent control disappears over the picture.
+ * styles the disabled state, because a translucent control disappears over the picture.
  */
 export const MultiTouchButton: FC<MultiTouchButtonProps> = ({
   onPress,
@@ -61,12 +61,16 @@ export const MultiTouchButton: FC<MultiTouchButtonProps> = ({
     },
   };
 
+  // TalkBack activates through the action, and VoiceOver through `onAccessibilityTap`.
+  const onActivate = disabled ? undefined : onPress;
+
   return (
     <TouchArea
       accessible
       role="button"
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={disabled ? undefined : onPress}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
       handlers={pressHandlers}
       disabled={disabled}
       style={[style, isPressed && overlayStyles.pressed]}

@@ -12,7 +12,7 @@ import {useInterruption} from './useInterruption';
 
 export interface TouchAreaProps extends ViewProps {
   handlers: TouchHandlers;
-  /** The area still takes touches, so that they do not reach the picture under it. */
+  /** Android's hit test skips a disabled view: only a child with a background then blocks touches. */
   disabled?: boolean;
 }
 
