@@ -3,8 +3,8 @@ import {useWindowDimensions} from 'react-native';
 
 const PORTRAIT = {width: 390, height: 844};
 const LANDSCAPE = {width: 844, height: 390};
-/** What the panel, the bezel and the margins take from the window. */
-const RESERVED = {width: 440, height: 72};
+/** The part of the window's size that the panel, the bezel and the margins use. */
+const RESERVED_SIZE = {width: 440, height: 72};
 
 interface PhoneFrameProps {
   ref: Ref<HTMLIFrameElement>;
@@ -18,12 +18,17 @@ export const PhoneFrame: FC<PhoneFrameProps> = ({ref, url, isLandscape}) => {
   const size = isLandscape ? LANDSCAPE : PORTRAIT;
   const scale = Math.min(
     1,
-    (windowSize.width - RESERVED.width) / size.width,
-    (windowSize.height - RESERVED.height) / size.height,
+    (windowSize.width - RESERVED_SIZE.width) / size.width,
+    (windowSize.height - RESERVED_SIZE.height) / size.height,
   );
   return (
     <main className="stage">
-      <iframe ref={ref} title="Panbar" src={url} style={{...size, scale}} />
+      <iframe
+        ref={ref}
+        title="Panbar"
+        src={url}
+        style={{...size, transform: `scale(${scale})`}}
+      />
     </main>
   );
 };
