@@ -34,6 +34,8 @@ export const Adjustable: FC<AdjustableProps> = ({
         onStep(nativeEvent.actionName === 'increment' ? 1 : -1);
       }
     }}
+    // Otherwise Android dims each child separately, and a track shows through its thumb.
+    needsOffscreenAlphaCompositing={disabled}
     style={[style, disabled && styles.disabled]}>
     {children}
   </View>

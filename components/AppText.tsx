@@ -4,11 +4,13 @@ import {Text, type TextProps} from 'react-native';
 import {
   type ColorRole,
   colors,
+  fontScaleLimits,
   type TextVariant,
   typography,
 } from '../helpers/theme';
 
-const MAXIMUM_FONT_SCALE = 2;
+/** Large variants scale less than body text does, as they do in the system's own apps. */
+const MAXIMUM_FONT_SIZE = 33;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +25,10 @@ export const AppText: FC<AppTextProps> = ({
   ...textProps
 }) => (
   <Text
-    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+    maxFontSizeMultiplier={Math.min(
+      fontScaleLimits.content,
+      MAXIMUM_FONT_SIZE / typography[variant].fontSize,
+    )}
     style={[typography[variant], {color: colors[color]}, style]}
     {...textProps}
   />

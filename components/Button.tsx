@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {type ColorRole, colors, radii} from '../helpers/theme';
+import {type ColorRole, colors, fontScaleLimits, radii} from '../helpers/theme';
 import {AppText} from './AppText';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -42,7 +42,7 @@ export const Button: FC<ButtonProps> = ({
       <AppText
         variant={isCompact ? 'strong' : 'button'}
         color={textColor}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
         style={styles.label}>
         {label}
       </AppText>

@@ -1,55 +1,33 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import {AppText} from './AppText';
-import {Button, type ButtonVariant} from './Button';
 import {Dialog} from './Dialog';
-import {messages} from './messages';
+import {DialogActions, type DialogActionsProps} from './DialogActions';
 
-interface ConfirmDialogProps {
+interface ConfirmDialogProps extends Omit<DialogActionsProps, 'style'> {
   title: string;
   description: string;
-  confirmLabel: string;
-  confirmVariant?: ButtonVariant;
-  cancelLabel?: string;
-  onConfirm: () => void;
-  onCancel: () => void;
 }
 
 /** Asks before an action, by default a destructive one. */
 export const ConfirmDialog: FC<ConfirmDialogProps> = ({
   title,
   description,
-  confirmLabel,
-  confirmVariant = 'danger',
-  cancelLabel = messages.cancel,
-  onConfirm,
-  onCancel,
+  ...actionProps
 }) => (
-  <Dialog label={title} onDismiss={onCancel}>
-    <AppText role="heading" variant="heading">
-      {title}
-    </AppText>
-    <AppText color="textSecondary">{description}</AppText>
-    <View style={styles.actions}>
-      <Button
-        isCompact
-        label={cancelLabel}
-        onPress={onCancel}
-        style={styles.action}
-      />
-      <Button
-        isCompact
-        variant={confirmVariant}
-        label={confirmLabel}
-        onPress={onConfirm}
-        style={styles.action}
-      />
-    </View>
+  <Dialog label={title} onDismiss={actionProps.onCancel}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      indicatorStyle="white"
+      contentContainerStyle={styles.text}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <AppText color="textSecondary">{description}</AppText>
+    </ScrollView>
+    <DialogActions {...actionProps} style={styles.actions} />
   </Dialog>
 );
 
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: 8, marginTop: 8},
-  action: {flex: 1},
-});
+const styles = StyleSheet.create({text: {gap: 8}, actions: {marginTop: 8}});

@@ -1,5 +1,5 @@
 import type {FC, PropsWithChildren} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {ColorRole} from '../helpers/theme';
 import {AppText} from './AppText';
@@ -10,19 +10,17 @@ interface EmptyStateProps extends PropsWithChildren {
   iconColor?: ColorRole;
   title: string;
   description: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-/** Explains why there is nothing to show. Its children are the buttons that resolve it. */
+/** Explains why there is nothing to show. Its child is the button that resolves it. */
 export const EmptyState: FC<EmptyStateProps> = ({
   icon,
   iconColor = 'textSecondary',
   title,
   description,
-  style,
   children,
 }) => (
-  <View style={[styles.container, style]}>
+  <View style={styles.container}>
     <Icon name={icon} size={28} color={iconColor} />
     <AppText variant="strong" style={[styles.text, styles.title]}>
       {title}
@@ -30,7 +28,7 @@ export const EmptyState: FC<EmptyStateProps> = ({
     <AppText variant="secondary" color="textSecondary" style={styles.text}>
       {description}
     </AppText>
-    {children && <View style={styles.actions}>{children}</View>}
+    {children && <View style={styles.action}>{children}</View>}
   </View>
 );
 
@@ -43,11 +41,5 @@ const styles = StyleSheet.create({
   },
   text: {textAlign: 'center'},
   title: {marginTop: 4},
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: 8,
-    marginTop: 8,
-  },
+  action: {marginTop: 12},
 });

@@ -1,11 +1,13 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii} from '../helpers/theme';
+import {colors, MINIMUM_TOUCH_SIZE, radii} from '../helpers/theme';
 import {Icon, type IconName} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
 
-interface IconButtonProps extends TouchableProps {
+const CIRCLE_SIZE = 34;
+
+interface IconButtonProps extends Omit<TouchableProps, 'style'> {
   icon: IconName;
   label: string;
 }
@@ -14,12 +16,11 @@ interface IconButtonProps extends TouchableProps {
 export const IconButton: FC<IconButtonProps> = ({
   icon,
   label,
-  style,
   ...touchableProps
 }) => (
   <Touchable
     aria-label={label}
-    style={[styles.centered, style]}
+    style={[styles.centered, styles.target]}
     {...touchableProps}>
     <View style={[styles.centered, styles.circle]}>
       <Icon name={icon} size={16} />
@@ -29,9 +30,11 @@ export const IconButton: FC<IconButtonProps> = ({
 
 const styles = StyleSheet.create({
   centered: {alignItems: 'center', justifyContent: 'center'},
+  // Aligns the circle, not the larger touch target, with the content around it.
+  target: {marginHorizontal: (CIRCLE_SIZE - MINIMUM_TOUCH_SIZE) / 2},
   circle: {
-    width: 34,
-    height: 34,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     borderRadius: radii.round,
     backgroundColor: colors.raised,
   },

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, fonts, radii} from '../helpers/theme';
+import {colors, fonts, fontScaleLimits, radii} from '../helpers/theme';
 import {AppText} from './AppText';
 import {messages} from './messages';
 
@@ -9,7 +9,7 @@ export const ModelBadge: FC<{verified: boolean}> = ({verified}) => (
   <View style={[styles.badge, verified && styles.verified]}>
     <AppText
       color={verified ? 'success' : 'accent'}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={fontScaleLimits.compact}
       style={styles.label}>
       {verified ? messages.verified : messages.experimental}
     </AppText>

@@ -1,28 +1,28 @@
 import type {FC} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {fontScaleLimits} from '../helpers/theme';
 import {AppText} from './AppText';
 
 interface ReadoutProps {
   label: string;
   value: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A number above its caption. */
-export const Readout: FC<ReadoutProps> = ({label, value, style}) => (
-  <View
-    accessible
-    aria-label={`${label} ${value}`}
-    style={[styles.readout, style]}>
-    <AppText variant="number" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+export const Readout: FC<ReadoutProps> = ({label, value}) => (
+  <View accessible aria-label={`${label} ${value}`} style={styles.readout}>
+    <AppText
+      variant="number"
+      numberOfLines={1}
+      maxFontSizeMultiplier={fontScaleLimits.fixed}>
       {value}
     </AppText>
     <AppText
       variant="caption"
       color="textSecondary"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.1}>
+      maxFontSizeMultiplier={fontScaleLimits.fixed}>
       {label}
     </AppText>
   </View>

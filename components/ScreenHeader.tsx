@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {fontScaleLimits} from '../helpers/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
@@ -20,17 +21,14 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({
 }) => (
   <View style={styles.header}>
     {onBack && (
-      <IconButton
-        icon="left"
-        label={messages.back}
-        onPress={onBack}
-        style={styles.backButton}
-      />
+      <IconButton icon="left" label={messages.back} onPress={onBack} />
     )}
     <AppText
       role="heading"
       variant={onBack ? 'heading' : 'title'}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={
+        onBack ? fontScaleLimits.compact : fontScaleLimits.fixed
+      }
       style={styles.title}>
       {title}
     </AppText>
@@ -42,11 +40,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 12,
     minHeight: 68,
     paddingTop: 16,
     paddingBottom: 8,
   },
-  backButton: {marginLeft: -4},
   title: {flex: 1},
 });

@@ -1,24 +1,23 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {fontScaleLimits} from '../helpers/theme';
 import {AppText} from './AppText';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
   /** Drawn after the title. */
   accessory?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export const Section: FC<SectionProps> = ({
-  title,
-  accessory,
-  style,
-  children,
-}) => (
-  <View style={[styles.section, style]}>
+export const Section: FC<SectionProps> = ({title, accessory, children}) => (
+  <View style={styles.section}>
     <View style={styles.header}>
-      <AppText role="heading" variant="section" color="textSecondary">
+      <AppText
+        role="heading"
+        variant="section"
+        color="textSecondary"
+        maxFontSizeMultiplier={fontScaleLimits.compact}>
         {title}
       </AppText>
       {accessory}

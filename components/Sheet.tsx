@@ -3,7 +3,12 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown, FadeInRight} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, MOTION_DURATION_MS, SCREEN_MARGIN} from '../helpers/theme';
+import {
+  colors,
+  fontScaleLimits,
+  MOTION_DURATION_MS,
+  SCREEN_MARGIN,
+} from '../helpers/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
@@ -41,7 +46,7 @@ export const Sheet: FC<SheetProps> = ({title, onClose, children}) => {
           role="heading"
           variant="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={fontScaleLimits.compact}
           style={styles.title}>
           {title}
         </AppText>
@@ -70,7 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 20,
-    paddingRight: 12,
+    paddingRight: SCREEN_MARGIN,
     paddingTop: 8,
     paddingBottom: 4,
   },

@@ -1,12 +1,11 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {colors, radii} from '../helpers/theme';
+import {colors} from '../helpers/theme';
 import {useAppSelector} from '../store/hooks';
 import {selectStorageFault} from '../store/storageFaults';
 import {storageMessages} from '../store/storageMessages';
-import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {NoticeBar} from './NoticeBar';
 
 /** Stays for as long as stored data is unreadable, damaged or not being saved. */
 export const StorageFaultBanner: FC = () => {
@@ -16,25 +15,18 @@ export const StorageFaultBanner: FC = () => {
   }
   const {title, description} = storageMessages.faults[fault];
   return (
-    <View style={styles.banner}>
-      <Icon name="warning" size={18} color="error" />
-      <AppText variant="label" maxFontSizeMultiplier={1.15} style={styles.text}>
-        {title}. {description}
-      </AppText>
-    </View>
+    <NoticeBar
+      icon={{name: 'warning', color: 'error'}}
+      text={`${title}. ${description}`}
+      style={styles.banner}
+    />
   );
 };
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
     marginVertical: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: radii.button,
+    paddingVertical: 4,
     backgroundColor: colors.errorSurface,
   },
-  text: {flex: 1},
 });

@@ -1,23 +1,16 @@
 import type {FC} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 
-import {
-  type ColorRole,
-  colors,
-  MINIMUM_TOUCH_SIZE,
-  MOTION_DURATION_MS,
-  radii,
-} from '../helpers/theme';
+import {MOTION_DURATION_MS} from '../helpers/theme';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {undoPresetOverwrite} from '../store/presetThunks';
 import {selectToast, type Toast} from '../store/toast';
-import {AppText} from './AppText';
-import {Icon, type IconName} from './Icon';
 import {messages} from './messages';
-import {Touchable} from './Touchable';
+import {NoticeBar, type NoticeIcon} from './NoticeBar';
+import {useAnnouncement} from './useAnnouncement';
 
-const TONE_ICONS: Record<Toast['tone'], {name: IconName; color: ColorRole}> = {
+const TONE_ICONS: Record<Toast['tone'], NoticeIcon> = {
   success: {name: 'check-circle', color: 'success'},
   info: {name: 'info-circle', color: 'textSecondary'},
   warning: {name: 'exclamation-circle', color: 'accent'},
@@ -28,45 +21,25 @@ const TONE_ICONS: Record<Toast['tone'], {name: IconName; color: ColorRole}> = {
 export const ToastBar: FC<{style?: StyleProp<ViewStyle>}> = ({style}) => {
   const toast = useAppSelector(selectToast);
   const dispatch = useAppDispatch();
+  useAnnouncement(toast?.text);
   if (toast === null) {
     return null;
   }
+  const undoAction = {
+    label: messages.undo,
+    onPress: () => dispatch(undoPresetOverwrite()),
+  };
   return (
     <Animated.View
       aria-live="polite"
       entering={FadeIn.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, style]}>
-      <Icon size={18} {...TONE_ICONS[toast.tone]} />
-      <AppText
-        role="alert"
-        variant="label"
-        maxFontSizeMultiplier={1.15}
-        style={styles.text}>
-        {toast.text}
-      </AppText>
-      {toast.hasUndo && (
-        <Touchable
-          onPress={() => dispatch(undoPresetOverwrite())}
-          style={styles.action}>
-          <AppText variant="strong" color="accent" maxFontSizeMultiplier={1.15}>
-            {messages.undo}
-          </AppText>
-        </Touchable>
-      )}
+      style={style}>
+      <NoticeBar
+        icon={TONE_ICONS[toast.tone]}
+        text={toast.text}
+        textRole="alert"
+        action={toast.hasUndo ? undoAction : undefined}
+      />
     </Animated.View>
   );
 };
-
-const styles = StyleSheet.create({
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: MINIMUM_TOUCH_SIZE,
-    paddingHorizontal: 12,
-    borderRadius: radii.button,
-    backgroundColor: colors.raised,
-  },
-  text: {flexGrow: 1, flexShrink: 1, paddingVertical: 4},
-  action: {alignItems: 'center', justifyContent: 'center'},
-});

@@ -3,6 +3,8 @@ export const messages = {
   cancel: 'Cancel',
   close: 'Close',
   experimental: 'Experimental',
+  today: 'Today',
   undo: 'Undo',
   verified: 'Verified',
+  yesterday: 'Yesterday',
 } as const;

@@ -51,6 +51,9 @@
         user-select: none;
         -webkit-tap-highlight-color: transparent;
       }
+      input {
+        outline: none;
+      }
       .screen {
         position: absolute;
         inset: 0;

@@ -7,7 +7,8 @@ export const colors = {
   raised: '#24272E',
   track: '#353941',
   divider: 'rgba(255, 255, 255, 0.08)',
-  overlay: 'rgba(18, 20, 24, 0.78)',
+  // The alpha keeps `textSecondary` at a contrast of 4.5:1 over a white picture.
+  overlay: 'rgba(18, 20, 24, 0.87)',
   overlayBorder: 'rgba(255, 255, 255, 0.17)',
   scrim: 'rgba(0, 0, 0, 0.62)',
   text: '#F4F5F7',
@@ -74,15 +75,27 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Values for `maxFontSizeMultiplier`, by the container of the text. */
+export const fontScaleLimits = {
+  /** It cannot grow. */
+  fixed: 1.1,
+  /** It grows, but has a narrow column or does not scroll. */
+  compact: 1.4,
+  /** It grows and scrolls. */
+  content: 2,
+} as const;
+
 export const radii = {
   card: 16,
   button: 14,
+  tile: 12,
   scope: 10,
   badge: 6,
   round: 999,
 } as const;
 
 export const SCREEN_MARGIN = 16;
+export const CARD_PADDING = 14;
 export const MINIMUM_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 200;
 export const PRESSED_OPACITY = 0.6;

@@ -1,7 +1,7 @@
 import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {ColorRole} from '../../helpers/theme';
+import {CARD_PADDING, type ColorRole} from '../../helpers/theme';
 import {AppText} from '../AppText';
 
 export interface RowProps {
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: 8,
     minHeight: 52,
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: 4,
   },
   labels: {flexGrow: 1, flexBasis: 82, paddingVertical: 4},

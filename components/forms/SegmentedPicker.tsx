@@ -1,34 +1,42 @@
 import type {ReactElement} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import SegmentedControl from 'react-native-ui-lib/segmentedControl';
 
-import {colors, MINIMUM_TOUCH_SIZE, typography} from '../../helpers/theme';
+import {
+  colors,
+  MINIMUM_TOUCH_SIZE,
+  radii,
+  typography,
+} from '../../helpers/theme';
 import {Adjustable} from '../Adjustable';
+
+/** At this scale, the widest picker still fits the narrowest card. */
+const MAXIMUM_FONT_SCALE = 1.3;
 
 export interface PickerOption<Value> {
   value: Value;
   label: string;
 }
 
-interface SegmentedPickerProps<Value> {
+export interface SegmentedPickerProps<Value> {
   label: string;
   options: readonly PickerOption<Value>[];
   /** One of the options' values. */
   value: Value;
-  disabled?: boolean;
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export const SegmentedPicker = <Value,>({
   label,
   options,
   value,
-  disabled,
   onChange,
-  style,
 }: SegmentedPickerProps<Value>): ReactElement => {
   const selectedIndex = options.findIndex(option => option.value === value);
+  // Segment labels take no `maxFontSizeMultiplier`, so their size cancels the excess scale.
+  const {fontScale} = useWindowDimensions();
+  const fontSize =
+    typography.label.fontSize * Math.min(1, MAXIMUM_FONT_SCALE / fontScale);
 
   // SegmentedControl also reports a change of `initialIndex`, which is not a user's choice.
   const selectIndex = (index: number): void => {
@@ -41,9 +49,7 @@ export const SegmentedPicker = <Value,>({
     <Adjustable
       label={label}
       valueText={options[selectedIndex].label}
-      disabled={disabled}
-      onStep={direction => selectIndex(selectedIndex + direction)}
-      style={style}>
+      onStep={direction => selectIndex(selectedIndex + direction)}>
       <SegmentedControl
         segments={options.map(option => ({label: option.label}))}
         initialIndex={selectedIndex}
@@ -53,22 +59,23 @@ export const SegmentedPicker = <Value,>({
         backgroundColor={colors.background}
         activeBackgroundColor={colors.track}
         outlineColor={colors.background}
-        outlineWidth={4}
-        borderRadius={12}
+        outlineWidth={3}
+        borderRadius={radii.tile}
         style={styles.control}
         segmentsStyle={styles.segment}
-        segmentLabelStyle={styles.label}
+        segmentLabelStyle={[styles.label, {fontSize}]}
       />
     </Adjustable>
   );
 };
 
 const styles = StyleSheet.create({
-  control: {borderColor: colors.background},
+  control: {minWidth: 168, borderColor: colors.background},
   segment: {
     minWidth: MINIMUM_TOUCH_SIZE,
     minHeight: MINIMUM_TOUCH_SIZE,
     paddingHorizontal: 10,
+    paddingVertical: 0,
   },
   label: {...typography.label, fontWeight: 'normal'},
 });

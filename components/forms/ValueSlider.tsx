@@ -3,7 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import {clampValue, type Range} from '../../helpers/math';
-import {colors, MINIMUM_TOUCH_SIZE, radii} from '../../helpers/theme';
+import {
+  CARD_PADDING,
+  colors,
+  fontScaleLimits,
+  MINIMUM_TOUCH_SIZE,
+  radii,
+} from '../../helpers/theme';
 import {Adjustable} from '../Adjustable';
 import {AppText} from '../AppText';
 
@@ -91,7 +97,7 @@ export const ValueSlider: FC<ValueSliderProps> = ({
       </GestureDetector>
       <AppText
         variant="number"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={fontScaleLimits.fixed}
         style={styles.value}>
         {valueText}
       </AppText>
@@ -104,7 +110,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
   },
   slider: {flex: 1, height: MINIMUM_TOUCH_SIZE, justifyContent: 'center'},
   track: {height: 4, borderRadius: radii.round, backgroundColor: colors.track},
@@ -117,5 +123,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   pressedThumb: {transform: [{scale: 1.2}]},
-  value: {minWidth: 60, textAlign: 'right'},
+  // Fits the longest value, so that the track keeps its length during a drag.
+  value: {minWidth: 66, textAlign: 'right'},
 });

@@ -1,6 +1,6 @@
 import {compileShader} from './compileShader';
 
-/** Draws the bitmap of `computeHistogram`: overlaid channels, and a clipping marker in each top corner. */
+/** Draws the bitmap of `createHistogramBitmap`: overlaid channels and two clipping markers. */
 export const histogramShader = compileShader(`
 // Columns: the colours of the red, green and blue channel. Their sum is white.
 const float3x3 CHANNEL_COLORS = float3x3(

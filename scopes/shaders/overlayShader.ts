@@ -66,12 +66,12 @@ float4 getZebraColor(float2 position) {
   if (phase >= STRIPE_WIDTH) {
     return DARK_STRIPE;
   }
-  // A highlight that reaches neither neighbouring dark stripe would go unmarked, so it is filled.
+  // A highlight that reaches neither adjacent dark stripe would go unmarked, so it is filled.
   float2 pixelsPerPhase = 0.5 / viewScale;
-  float neighbourCode = max(
+  float adjacentCode = max(
     readLumaCode(position - phase * pixelsPerPhase),
     readLumaCode(position + (STRIPE_WIDTH - phase) * pixelsPerPhase));
-  return neighbourCode < zebraCode ? DARK_STRIPE : float4(0);
+  return adjacentCode < zebraCode ? DARK_STRIPE : float4(0);
 }
 
 float4 getOverlayColor(float2 position) {

@@ -1,6 +1,7 @@
 import {expect, test} from '@playwright/test';
 
 import version1 from '../fixtures/storage/version1.json';
+import {waitForStableLayout} from './support/layout';
 import {
   getPresetCard,
   openTab,
@@ -37,6 +38,12 @@ test('the rename field and its buttons fit above the keyboard at 640x360', async
   );
   await openTabWithoutCamera(page, 'Presets');
   await getButton(page, 'Rename A').click();
+
+  // An Android Modal keeps its full height under the keyboard.
+  await page.setViewportSize({width, height});
+  await waitForStableLayout(page);
+  const dialog = await page.getByRole('alertdialog').boundingBox();
+  expect(dialog.y + dialog.height).toBeLessThan(height - KEYBOARD_HEIGHT);
 
   await page.setViewportSize({width, height: height - KEYBOARD_HEIGHT});
 

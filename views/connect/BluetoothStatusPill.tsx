@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {colors, radii} from '../../helpers/theme';
+import {colors, fontScaleLimits, radii} from '../../helpers/theme';
 import type {BluetoothStatus} from '../../services/device';
 import {selectBluetoothStatus} from '../../store/discovery';
 import {useAppSelector} from '../../store/hooks';
@@ -23,7 +23,7 @@ export const BluetoothStatusPill: FC = () => {
   return (
     <View aria-live="polite" style={styles.pill}>
       <View style={[styles.dot, {backgroundColor: DOT_COLORS[status]}]} />
-      <AppText variant="label" maxFontSizeMultiplier={1.2}>
+      <AppText variant="label" maxFontSizeMultiplier={fontScaleLimits.fixed}>
         {messages.bluetoothStatus[status]}
       </AppText>
     </View>

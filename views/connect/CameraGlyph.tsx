@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 12,
+    borderRadius: radii.tile,
     backgroundColor: colors.raised,
   },
   outline: {

@@ -1,12 +1,11 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {CARD_PADDING} from '../../helpers/theme';
 import type {CameraIdentity} from '../../camera/types';
 import {AppText} from '../../components/AppText';
 import {ModelBadge} from '../../components/ModelBadge';
 import {CameraGlyph} from './CameraGlyph';
-
-export const CARD_PADDING = 14;
 
 interface CameraSummaryProps {
   camera: CameraIdentity;
@@ -24,9 +23,7 @@ export const CameraSummary: FC<CameraSummaryProps> = ({
   <View style={styles.summary}>
     <CameraGlyph />
     <View style={styles.text}>
-      <AppText variant="button" numberOfLines={2}>
-        {camera.name}
-      </AppText>
+      <AppText variant="button">{camera.name}</AppText>
       <View style={styles.details}>
         <AppText variant="secondary" color="textSecondary">
           {detail}

@@ -8,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useBackPress} from '../../components/useBackPress';
 import {useIsLandscape} from '../../components/useIsLandscape';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {SCREEN_MARGIN} from '../../helpers/theme';
 import {useServices} from '../../services/ServicesContext';
 import {
@@ -27,6 +28,7 @@ export const Connect: FC = () => {
   const {connection} = useServices();
   const dispatch = useAppDispatch();
   const isLandscape = useIsLandscape();
+  const isWindowShort = useIsWindowShort();
   const isConnecting = useAppSelector(selectIsCameraActive);
   // As a key it resets the scroll position, which brings a newly tapped camera's card into view.
   const cameraId = useAppSelector(selectCurrentCamera)?.id;
@@ -63,7 +65,9 @@ export const Connect: FC = () => {
         </Screen>
       ) : (
         <Screen key={cameraId} header={header} footer={actions}>
-          <AppText color="textSecondary">{messages.introduction}</AppText>
+          {!isWindowShort && (
+            <AppText color="textSecondary">{messages.introduction}</AppText>
+          )}
           {nearbySection}
           {savedSection}
         </Screen>

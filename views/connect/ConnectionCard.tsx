@@ -9,9 +9,11 @@ import type {CameraIdentity} from '../../camera/types';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {colors} from '../../helpers/theme';
+import {messages as commonMessages} from '../../components/messages';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import {CARD_PADDING, colors} from '../../helpers/theme';
 import {useServices} from '../../services/ServicesContext';
-import {CameraSummary, CARD_PADDING} from './CameraSummary';
+import {CameraSummary} from './CameraSummary';
 import {describeError} from './describeError';
 import {messages} from './messages';
 import {SignalBars} from './SignalBars';
@@ -36,13 +38,15 @@ export const ConnectionCard: FC<ConnectionCardProps> = ({
   error,
 }) => {
   const {connection} = useServices();
-  const isWindowShort = useWindowDimensions().height < FULL_CARD_WINDOW_HEIGHT;
+  const {height} = useWindowDimensions();
   const hasFailed = error !== null;
+  const isProgressVisible = !hasFailed || height >= FULL_CARD_WINDOW_HEIGHT;
   // No step is in progress between the first frame and the change of screen.
   const shownStep = step ?? 'video';
   const {title, hint} = hasFailed
     ? describeError(error)
     : messages.steps[shownStep];
+  useAnnouncement(title);
   return (
     <Card style={[styles.card, hasFailed && styles.failedCard]}>
       <CameraSummary
@@ -50,7 +54,7 @@ export const ConnectionCard: FC<ConnectionCardProps> = ({
         accessory={rssiDbm !== undefined && <SignalBars rssiDbm={rssiDbm} />}
       />
       <View style={styles.body}>
-        {!(hasFailed && isWindowShort) && (
+        {isProgressVisible && (
           <StepProgress step={shownStep} hasFailed={hasFailed} />
         )}
         <View aria-live="polite" style={styles.text}>
@@ -74,7 +78,7 @@ export const ConnectionCard: FC<ConnectionCardProps> = ({
         ) : (
           <Button
             isCompact
-            label={messages.cancel}
+            label={commonMessages.cancel}
             onPress={() => connection.disconnect()}
           />
         )}

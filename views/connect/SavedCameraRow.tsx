@@ -5,7 +5,7 @@ import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeabl
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
-import {colors} from '../../helpers/theme';
+import {colors, fontScaleLimits} from '../../helpers/theme';
 import type {CameraProfile} from '../../store/cameraProfiles';
 import {CameraSummary} from './CameraSummary';
 import {formatLastConnected} from './formatLastConnected';
@@ -35,7 +35,10 @@ export const SavedCameraRow: FC<SavedCameraRowProps> = ({
       onPress={onForget}
       style={styles.forgetButton}>
       <Icon name="delete" color="onDanger" />
-      <AppText variant="label" color="onDanger" maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="label"
+        color="onDanger"
+        maxFontSizeMultiplier={fontScaleLimits.fixed}>
         {messages.forget}
       </AppText>
     </Touchable>
@@ -60,7 +63,9 @@ export const SavedCameraRow: FC<SavedCameraRowProps> = ({
         <CameraSummary
           camera={profile}
           detail={formatLastConnected(profile.lastConnectedAt)}
-          accessory={<Icon name="right" size={14} color="textSecondary" />}
+          accessory={
+            !isOpen && <Icon name="right" size={14} color="textSecondary" />
+          }
         />
       </Touchable>
     </ReanimatedSwipeable>
@@ -70,8 +75,8 @@ export const SavedCameraRow: FC<SavedCameraRowProps> = ({
 const styles = StyleSheet.create({
   row: {backgroundColor: colors.surface},
   forgetButton: {
-    // As wide as the space before the name, which therefore stays readable.
-    width: 68,
+    // Narrower than the space before the name, which therefore stays readable.
+    width: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ConnectionStep} from '../../camera/connection/CameraConnection';
 import {AppText} from '../../components/AppText';
-import {colors, radii} from '../../helpers/theme';
+import {colors, fontScaleLimits, radii} from '../../helpers/theme';
 import {messages} from './messages';
 
 const SEGMENTS = ['bluetooth', 'pairing', 'wifi', 'video'] as const;
@@ -36,7 +36,8 @@ export const StepProgress: FC<StepProgressProps> = ({step, hasFailed}) => {
           <AppText
             variant="label"
             color={index <= currentIndex ? 'text' : 'textSecondary'}
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={fontScaleLimits.fixed}
+            numberOfLines={1}
             style={styles.label}>
             {messages.segments[segment]}
           </AppText>

@@ -3,7 +3,7 @@ import {isToday} from 'date-fns/isToday';
 import {isYesterday} from 'date-fns/isYesterday';
 import {startOfDay} from 'date-fns/startOfDay';
 
-import {messages} from './messages';
+import {messages} from '../../components/messages';
 
 /** Counts calendar days, so that the day before yesterday is never "1 day ago". */
 export function formatLastConnected(lastConnectedAt: string): string {

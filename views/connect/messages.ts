@@ -14,11 +14,8 @@ export const messages = {
   stopScanning: 'Stop scanning',
   continueWithoutCamera: 'Continue without a camera',
   openSettings: 'Open Settings',
-  cancel: 'Cancel',
   retry: 'Retry',
   forget: 'Forget',
-  today: 'Today',
-  yesterday: 'Yesterday',
   officialAppHint: 'Close the official app on every nearby phone.',
   formatSignal: (level: number, maximum: number): string =>
     `Signal ${level} of ${maximum}`,

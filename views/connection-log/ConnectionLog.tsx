@@ -8,7 +8,7 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ToastBar} from '../../components/ToastBar';
-import {colors} from '../../helpers/theme';
+import {colors, fontScaleLimits} from '../../helpers/theme';
 import {useServices} from '../../services/ServicesContext';
 import {selectLogEntries} from '../../store/connectionLog';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -50,7 +50,11 @@ export const ConnectionLog: FC = () => {
         />
       }
       footer={<ToastBar style={styles.spaced} />}>
-      <AppText variant="secondary" color="textSecondary" style={styles.spaced}>
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+        style={styles.spaced}>
         {messages.description}
       </AppText>
       <Card style={[styles.list, styles.spaced]}>

@@ -2,6 +2,7 @@ import {lightFormat} from 'date-fns/lightFormat';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {CARD_PADDING, fontScaleLimits} from '../../helpers/theme';
 import {AppText} from '../../components/AppText';
 import type {LogEntry} from '../../store/connectionLog';
 
@@ -10,7 +11,10 @@ export const LogRow: FC<{entry: LogEntry}> = ({entry}) => {
   const isProminent = entry.source === 'connection';
   return (
     <View accessible style={styles.row}>
-      <AppText variant="smallNumber" color="textSecondary">
+      <AppText
+        variant="smallNumber"
+        color="textSecondary"
+        maxFontSizeMultiplier={fontScaleLimits.fixed}>
         {lightFormat(entry.timestampMs, 'HH:mm:ss.S')}
       </AppText>
       <AppText
@@ -28,7 +32,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: 12,
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },
   message: {flex: 1},

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {CARD_PADDING} from '../../helpers/theme';
 import {Card, ListCard} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -55,4 +56,4 @@ export const Legal: FC = () => {
   );
 };
 
-const styles = StyleSheet.create({credits: {padding: 14}});
+const styles = StyleSheet.create({credits: {padding: CARD_PADDING}});

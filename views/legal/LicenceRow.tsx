@@ -1,6 +1,7 @@
 import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {CARD_PADDING} from '../../helpers/theme';
 import {AppText} from '../../components/AppText';
 import {Row} from '../../components/forms/Row';
 import {Icon} from '../../components/Icon';
@@ -28,10 +29,7 @@ export const LicenceRow: FC<LicenceRowProps> = ({
         aria-label={`${name}, ${licence}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}>
-        <Row label={name}>
-          <AppText variant="secondary" color="textSecondary">
-            {licence}
-          </AppText>
+        <Row label={name} description={licence}>
           <Icon
             name={isExpanded ? 'up' : 'down'}
             size={14}
@@ -45,7 +43,7 @@ export const LicenceRow: FC<LicenceRowProps> = ({
             <LicenceText paragraphIndexes={paragraphIndexes} />
           ) : (
             <AppText variant="secondary" color="textSecondary">
-              {messages.noLicenceText(licence)}
+              {messages.formatMissingText(licence)}
             </AppText>
           )}
         </View>
@@ -55,5 +53,5 @@ export const LicenceRow: FC<LicenceRowProps> = ({
 };
 
 const styles = StyleSheet.create({
-  text: {paddingHorizontal: 14, paddingBottom: 16},
+  text: {paddingHorizontal: CARD_PADDING, paddingBottom: 16},
 });

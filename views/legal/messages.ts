@@ -25,6 +25,6 @@ export const messages = {
   appLicence: 'Licence',
   fonts: 'Fonts',
   libraries: 'Libraries',
-  noLicenceText: (licence: string): string =>
+  formatMissingText: (licence: string): string =>
     `Published under the ${licence} licence. The package includes no copy of the text.`,
 } as const;

@@ -4,7 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Icon, type IconName} from '../../components/Icon';
-import {colors} from '../../helpers/theme';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
+import {colors, radii} from '../../helpers/theme';
 
 interface NoticeCardProps {
   icon: IconName;
@@ -18,30 +19,34 @@ export const NoticeCard: FC<NoticeCardProps> = ({
   tone,
   title,
   description,
-}) => (
-  <Card style={styles.card}>
-    <View style={[styles.icon, {backgroundColor: colors[`${tone}Surface`]}]}>
-      <Icon name={icon} size={22} color={tone} />
-    </View>
-    <View style={styles.text}>
-      <AppText role="heading" variant="button">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" style={styles.description}>
-        {description}
-      </AppText>
-    </View>
-  </Card>
-);
+}) => {
+  const isWindowShort = useIsWindowShort();
+  return (
+    <Card style={[styles.card, isWindowShort && styles.compactCard]}>
+      <View style={[styles.icon, {backgroundColor: colors[`${tone}Surface`]}]}>
+        <Icon name={icon} size={22} color={tone} />
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="button">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.description}>
+          {description}
+        </AppText>
+      </View>
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: 14, padding: 16},
+  compactCard: {paddingVertical: 12},
   icon: {
     width: 42,
     height: 42,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 12,
+    borderRadius: radii.tile,
   },
   text: {flex: 1, gap: 4},
   description: {fontSize: 14, lineHeight: 19},

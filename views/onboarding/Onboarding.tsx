@@ -1,42 +1,30 @@
 import type {FC} from 'react';
-import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {useIsLandscape} from '../../components/useIsLandscape';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useAppDispatch} from '../../store/hooks';
 import {completeOnboarding} from '../../store/onboardingThunks';
 import {messages} from './messages';
 import {NoticeCard} from './NoticeCard';
+import {Welcome} from './Welcome';
 
-const Welcome: FC = () => (
-  <View style={styles.welcome}>
-    <Image
-      aria-hidden
-      source={require('../../assets/app-icon.png')}
-      style={styles.appIcon}
-    />
-    <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2}>
-      {messages.title}
-    </AppText>
-    <AppText color="textSecondary" style={styles.introduction}>
-      {messages.introduction}
-    </AppText>
-  </View>
-);
-
-const Notices: FC = () => (
-  <View style={styles.notices}>
-    <NoticeCard icon="disconnect" tone="accent" {...messages.officialApp} />
-    <NoticeCard icon="fire" tone="error" {...messages.heat} />
-    <NoticeCard icon="safety" tone="info" {...messages.licence} />
-  </View>
-);
-
-const AcceptButton: FC = () => {
+/** A short window drops spacing and, in portrait, the icon, so that all three notices fit. */
+export const Onboarding: FC = () => {
   const dispatch = useAppDispatch();
-  return (
+  const isLandscape = useIsLandscape();
+  const isWindowShort = useIsWindowShort();
+
+  const notices = (
+    <View style={isWindowShort ? styles.compactNotices : styles.notices}>
+      <NoticeCard icon="disconnect" tone="accent" {...messages.officialApp} />
+      <NoticeCard icon="fire" tone="error" {...messages.heat} />
+      <NoticeCard icon="safety" tone="info" {...messages.licence} />
+    </View>
+  );
+  const acceptButton = (
     <Button
       variant="primary"
       label={messages.accept}
@@ -44,34 +32,40 @@ const AcceptButton: FC = () => {
       style={styles.acceptButton}
     />
   );
-};
 
-export const Onboarding: FC = () =>
-  useIsLandscape() ? (
-    <Screen isScrollable={false}>
-      <View style={styles.columns}>
-        <View style={styles.welcomeColumn}>
-          <ScrollView contentContainerStyle={styles.columnContent}>
-            <Welcome />
-            <AcceptButton />
-          </ScrollView>
+  if (isLandscape) {
+    return (
+      <Screen isScrollable={false}>
+        <View style={styles.columns}>
+          <View style={styles.welcomeColumn}>
+            <ScrollView
+              indicatorStyle="white"
+              alwaysBounceVertical={false}
+              style={styles.welcome}>
+              <Welcome hasIcon />
+            </ScrollView>
+            {acceptButton}
+          </View>
+          <View style={styles.noticeColumn}>
+            <ScrollView
+              indicatorStyle="white"
+              contentContainerStyle={styles.noticeContent}>
+              {notices}
+            </ScrollView>
+          </View>
         </View>
-        <View style={styles.noticeColumn}>
-          <ScrollView
-            indicatorStyle="white"
-            contentContainerStyle={styles.columnContent}>
-            <Notices />
-          </ScrollView>
-        </View>
+      </Screen>
+    );
+  }
+  return (
+    <Screen footer={acceptButton}>
+      <View style={isWindowShort ? styles.compactHeader : styles.header}>
+        <Welcome hasIcon={!isWindowShort} />
       </View>
-    </Screen>
-  ) : (
-    <Screen footer={<AcceptButton />}>
-      <View style={styles.topSpacer} />
-      <Welcome />
-      <Notices />
+      {notices}
     </Screen>
   );
+};
 
 const styles = StyleSheet.create({
   columns: {
@@ -82,18 +76,17 @@ const styles = StyleSheet.create({
     maxWidth: 800,
     gap: 24,
   },
-  welcomeColumn: {flex: 2},
+  welcomeColumn: {flex: 2, justifyContent: 'center'},
+  welcome: {flexGrow: 0, marginVertical: 8},
   noticeColumn: {flex: 3},
-  columnContent: {
+  noticeContent: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: 8,
-    paddingVertical: 12,
+    paddingVertical: 6,
   },
-  topSpacer: {flexGrow: 1, maxHeight: 16},
-  welcome: {gap: 8},
-  appIcon: {width: 60, height: 60, marginBottom: 12},
-  introduction: {fontSize: 16, lineHeight: 22},
+  header: {marginTop: 36},
+  compactHeader: {marginTop: 24},
   notices: {gap: 12},
+  compactNotices: {gap: 8},
   acceptButton: {marginVertical: 12},
 });

@@ -31,7 +31,7 @@ export const EditButton: FC<EditButtonProps> = ({
   const isLandscape = useIsLandscape();
   const dispatch = useAppDispatch();
   const buttonProps = {
-    'aria-label': messages.slotAction(label, slot),
+    'aria-label': messages.formatActionLabel(label, slot),
     style: [
       isLandscape ? styles.iconButton : styles.textButton,
       isLocked && styles.locked,

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {useIsLandscape} from '../../components/useIsLandscape';
-import {colors, radii} from '../../helpers/theme';
+import {colors, fontScaleLimits, radii} from '../../helpers/theme';
 import type {PresetSlot} from '../../store/presets';
 import {cardStyles} from './cardStyles';
 import {messages} from './messages';
@@ -17,14 +17,24 @@ export const EmptySlot: FC<{slot: PresetSlot}> = ({slot}) => {
           styles.outline,
           isLandscape ? styles.landscapeOutline : cardStyles.portraitThumbnail,
         ]}>
-        <AppText variant="heading" color="textSecondary">
+        <AppText
+          variant="heading"
+          color="textSecondary"
+          maxFontSizeMultiplier={fontScaleLimits.compact}>
           {slot}
         </AppText>
       </View>
       <View style={[styles.texts, !isLandscape && styles.portraitTexts]}>
-        <AppText variant="strong">{messages.empty}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {messages.emptyHint(slot)}
+        <AppText
+          variant="strong"
+          maxFontSizeMultiplier={fontScaleLimits.compact}>
+          {messages.empty}
+        </AppText>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={fontScaleLimits.compact}>
+          {messages.formatEmptyHint(slot)}
         </AppText>
       </View>
     </View>

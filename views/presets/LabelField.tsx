@@ -1,5 +1,10 @@
 import type {FC} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import TextField from 'react-native-ui-lib/textField';
 import {countGraphemes} from 'unicode-segmenter/grapheme';
 
@@ -7,6 +12,7 @@ import {AppText} from '../../components/AppText';
 import {
   colors,
   fonts,
+  fontScaleLimits,
   MINIMUM_TOUCH_SIZE,
   radii,
   typography,
@@ -14,9 +20,9 @@ import {
 import {MAXIMUM_LABEL_LENGTH, truncateLabel} from '../../store/presetLabel';
 import {messages} from './messages';
 
-const MAXIMUM_FONT_SCALE = 1.4;
-
 interface LabelFieldProps {
+  /** Drawn above the field. */
+  caption: string;
   text: string;
   placeholder: string;
   onChange: (text: string) => void;
@@ -26,6 +32,7 @@ interface LabelFieldProps {
 
 /** Sets no `maxLength`, which counts UTF-16 code units and can split an emoji. */
 export const LabelField: FC<LabelFieldProps> = ({
+  caption,
   text,
   placeholder,
   onChange,
@@ -33,13 +40,15 @@ export const LabelField: FC<LabelFieldProps> = ({
   style,
 }) => (
   <TextField
+    // Without it, a wide label pushes the counter out of the field on a phone.
+    innerFlexBehavior
     autoFocus
     selectTextOnFocus
     disableFullscreenUI
     autoCorrect={false}
     returnKeyType="done"
     keyboardAppearance="dark"
-    label={messages.label}
+    label={caption}
     accessibilityLabel={messages.label}
     value={text}
     placeholder={placeholder}
@@ -49,15 +58,18 @@ export const LabelField: FC<LabelFieldProps> = ({
       <AppText
         variant="smallNumber"
         color="textSecondary"
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
-        {messages.labelLength(countGraphemes(text), MAXIMUM_LABEL_LENGTH)}
+        maxFontSizeMultiplier={fontScaleLimits.compact}>
+        {messages.formatLabelLength(countGraphemes(text), MAXIMUM_LABEL_LENGTH)}
       </AppText>
     }
-    maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-    labelProps={{maxFontSizeMultiplier: MAXIMUM_FONT_SCALE}}
+    maxFontSizeMultiplier={fontScaleLimits.compact}
+    labelProps={{maxFontSizeMultiplier: fontScaleLimits.compact}}
     labelColor={colors.textSecondary}
     placeholderTextColor={colors.textSecondary}
     cursorColor={colors.accent}
+    selectionHandleColor={colors.accent}
+    // iOS tints the cursor with it. Android paints it opaque behind the selected text.
+    selectionColor={Platform.OS === 'ios' ? colors.accent : colors.accentBorder}
     containerStyle={style}
     labelStyle={styles.label}
     fieldStyle={styles.field}
@@ -80,7 +92,5 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -30,7 +30,7 @@ export const PresetActions: FC<{preset: Preset}> = ({preset}) => {
         isCompact
         variant="emphasized"
         label={messages.recall}
-        aria-label={messages.slotAction(messages.recall, slot)}
+        aria-label={messages.formatActionLabel(messages.recall, slot)}
         disabled={!isControlAvailable}
         onPress={() => dispatch(recallPreset(slot))}
         style={styles.recallButton}
@@ -52,8 +52,8 @@ export const PresetActions: FC<{preset: Preset}> = ({preset}) => {
       )}
       {openDialog === 'clear' && (
         <ConfirmDialog
-          title={messages.clearTitle(slot)}
-          description={messages.clearDescription(preset.label)}
+          title={messages.formatClearTitle(slot)}
+          description={messages.formatClearDescription(preset.label)}
           confirmLabel={messages.clear}
           onConfirm={confirmClear}
           onCancel={closeDialog}

@@ -20,7 +20,7 @@ export const PresetCard: FC<{slot: PresetSlot}> = ({slot}) => {
   return (
     <View
       role="group"
-      aria-label={messages.card(slot)}
+      aria-label={messages.formatCardLabel(slot)}
       style={[
         styles.card,
         isLandscape && styles.landscapeCard,

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {fontScaleLimits} from '../../helpers/theme';
 import {AppText} from '../../components/AppText';
 import {SwitchIndicator} from '../../components/forms/SwitchIndicator';
 import {Touchable} from '../../components/Touchable';
@@ -32,7 +33,7 @@ export const PresetLockSwitch: FC = () => {
       <AppText
         variant="secondary"
         color={isLocked ? 'text' : 'textSecondary'}
-        maxFontSizeMultiplier={1.4}>
+        maxFontSizeMultiplier={fontScaleLimits.compact}>
         {messages.presetLock}
       </AppText>
       <SwitchIndicator value={isLocked} />

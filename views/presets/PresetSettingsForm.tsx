@@ -4,8 +4,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card, ListCard} from '../../components/Card';
 import {Columns} from '../../components/Columns';
-import {Row} from '../../components/forms/Row';
-import {SegmentedPicker} from '../../components/forms/SegmentedPicker';
+import {PickerRow} from '../../components/forms/PickerRow';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {Section} from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -26,7 +25,7 @@ const EXTRA_TOGGLES = [
 
 const RECALL_TIME_OPTIONS = RECALL_SECONDS_OPTIONS.map(value => ({
   value,
-  label: messages.recallSeconds(value),
+  label: messages.formatRecallTime(value),
 }));
 
 export const PresetSettingsForm: FC = () => {
@@ -53,16 +52,14 @@ export const PresetSettingsForm: FC = () => {
       </Section>
       <Section title={messages.movement}>
         <Card>
-          <Row label={messages.recallTime}>
-            <SegmentedPicker
-              label={messages.recallTime}
-              options={RECALL_TIME_OPTIONS}
-              value={settings.recallSeconds}
-              onChange={recallSeconds =>
-                dispatch(updatePresetSettings({recallSeconds}))
-              }
-            />
-          </Row>
+          <PickerRow
+            label={messages.recallTime}
+            options={RECALL_TIME_OPTIONS}
+            value={settings.recallSeconds}
+            onChange={recallSeconds =>
+              dispatch(updatePresetSettings({recallSeconds}))
+            }
+          />
         </Card>
         <AppText variant="secondary" color="textSecondary" style={styles.hint}>
           {messages.recallTimeHint}

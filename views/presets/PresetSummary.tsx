@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {clampValue} from '../../helpers/math';
-import {colors, radii} from '../../helpers/theme';
+import {colors, fontScaleLimits, radii} from '../../helpers/theme';
 import type {Preset} from '../../store/presets';
 import {cardStyles} from './cardStyles';
 import {PresetThumbnail} from './PresetThumbnail';
@@ -29,7 +29,11 @@ export const PortraitSummary: FC<SummaryProps> = ({preset, isActive}) => (
     />
     <View style={styles.details}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="strong" style={styles.portraitLabel}>
+        <AppText
+          role="heading"
+          variant="strong"
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+          style={styles.portraitLabel}>
           {preset.label}
         </AppText>
         <SaveTime savedAt={preset.savedAt} color="textSecondary" />
@@ -53,7 +57,12 @@ export const LandscapeSummary: FC<SummaryProps> = ({preset, isActive}) => {
           <SaveTime savedAt={preset.savedAt} color="text" />
         </View>
       </View>
-      <AppText role="heading" variant="strong" style={styles.landscapeLabel}>
+      <AppText
+        role="heading"
+        variant="strong"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+        numberOfLines={1}
+        style={styles.landscapeLabel}>
         {preset.label}
       </AppText>
       <PresetPose preset={preset} />
@@ -71,7 +80,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingHorizontal: 2,
   },
-  portraitLabel: {flexShrink: 1},
+  portraitLabel: {maxWidth: '100%'},
   landscapeLabel: {paddingHorizontal: 2},
   stack: {gap: 4},
   saveTimeBadge: {

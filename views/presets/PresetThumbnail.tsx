@@ -9,7 +9,7 @@ import {
 
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
-import {colors, radii} from '../../helpers/theme';
+import {colors, fontScaleLimits, radii} from '../../helpers/theme';
 import {useAppSelector} from '../../store/hooks';
 import type {Preset} from '../../store/presets';
 import {selectArePresetsLocked} from '../../store/presetSettings';
@@ -46,10 +46,10 @@ export const PresetThumbnail: FC<PresetThumbnailProps> = ({
           isActive && styles.activeBadge,
         ]}>
         <AppText
-          aria-label={isActive ? messages.activeSlot(slot) : slot}
+          aria-label={isActive ? messages.formatActiveSlot(slot) : slot}
           variant="strong"
           color={isActive ? 'onAccent' : 'text'}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={fontScaleLimits.fixed}
           style={styles.slotLetter}>
           {slot}
         </AppText>

@@ -43,7 +43,7 @@ export const Presets: FC = () => {
 };
 
 const styles = StyleSheet.create({
-  headerStatus: {flex: 2, maxWidth: 340, marginRight: 8},
+  headerStatus: {flex: 2, maxWidth: 340, marginRight: 4},
   footerStatus: {marginVertical: 8},
   cards: {gap: 10},
   cardRow: {flexDirection: 'row'},

@@ -17,7 +17,7 @@ export const RecallProgressBar: FC<{slot: PresetSlot}> = ({slot}) => {
     <View
       accessible
       role="progressbar"
-      aria-label={messages.moving(slot)}
+      aria-label={messages.formatProgressLabel(slot)}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}

@@ -2,9 +2,8 @@ import {type FC, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
-import {messages as commonMessages} from '../../components/messages';
+import {DialogActions} from '../../components/DialogActions';
 import {useIsLandscape} from '../../components/useIsLandscape';
 import {useAppDispatch} from '../../store/hooks';
 import {presetMessages} from '../../store/presetMessages';
@@ -28,48 +27,43 @@ export const RenameDialog: FC<RenameDialogProps> = ({
   const [text, setText] = useState(label);
   const isLandscape = useIsLandscape();
   const dispatch = useAppDispatch();
+  const title = messages.formatRenameTitle(slot);
 
   const saveLabel = (): void => {
     dispatch(renamePreset(slot, text));
     onClose();
   };
-  // A stray tap outside must not discard an edit.
+  // An accidental tap outside must not discard an edit.
   const handleDismiss = (): void =>
     text === label ? onClose() : Keyboard.dismiss();
 
   return (
     <Dialog
-      label={messages.renameTitle(slot)}
+      isTopAligned
+      label={title}
       maxWidth={isLandscape ? LANDSCAPE_WIDTH : undefined}
       onDismiss={handleDismiss}>
       {!isLandscape && (
         <AppText role="heading" variant="heading">
-          {messages.renameTitle(slot)}
+          {title}
         </AppText>
       )}
       <View style={isLandscape ? styles.landscapeForm : styles.portraitForm}>
         <LabelField
+          caption={isLandscape ? title : messages.label}
           text={text}
           placeholder={presetMessages.defaultLabel(slot)}
           onChange={setText}
           onSubmit={saveLabel}
           style={isLandscape && styles.landscapeField}
         />
-        <View style={styles.actions}>
-          <Button
-            isCompact
-            label={commonMessages.cancel}
-            onPress={onClose}
-            style={styles.action}
-          />
-          <Button
-            isCompact
-            variant="primary"
-            label={messages.save}
-            onPress={saveLabel}
-            style={styles.action}
-          />
-        </View>
+        <DialogActions
+          confirmLabel={messages.save}
+          confirmVariant="primary"
+          onConfirm={saveLabel}
+          onCancel={onClose}
+          style={isLandscape && styles.landscapeActions}
+        />
       </View>
     </Dialog>
   );
@@ -79,6 +73,5 @@ const styles = StyleSheet.create({
   portraitForm: {gap: 16},
   landscapeForm: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
   landscapeField: {flex: 1},
-  actions: {flexDirection: 'row', gap: 8},
-  action: {flexGrow: 1, minWidth: 88},
+  landscapeActions: {width: 208},
 });

@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import type {ColorRole} from '../../helpers/theme';
+import {type ColorRole, fontScaleLimits} from '../../helpers/theme';
 import {useAppSelector} from '../../store/hooks';
 import {selectVisibleScreen} from '../../store/visibleScreen';
 import {formatSaveTime} from './formatPreset';
@@ -19,7 +19,7 @@ export const SaveTime: FC<SaveTimeProps> = ({savedAt, color}) => {
     <AppText
       variant="secondary"
       color={color}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={fontScaleLimits.fixed}
       style={styles.text}>
       {formatSaveTime(savedAt, new Date())}
     </AppText>

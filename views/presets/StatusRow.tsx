@@ -1,11 +1,8 @@
 import type {FC} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
+import {NoticeBar} from '../../components/NoticeBar';
 import {ToastBar} from '../../components/ToastBar';
-import {colors, MINIMUM_TOUCH_SIZE, radii} from '../../helpers/theme';
 import {useServices} from '../../services/ServicesContext';
 import {selectConnection} from '../../store/connection';
 import {useAppSelector} from '../../store/hooks';
@@ -21,32 +18,17 @@ export const StatusRow: FC<{style: StyleProp<ViewStyle>}> = ({style}) => {
     return <ToastBar style={style} />;
   }
   const isDisconnected = camera === null || status === 'failed';
+  const connectAction = {
+    label: messages.connect,
+    onPress: (): void => navigator.showRoot('Connect'),
+  };
   return (
-    <View style={[styles.row, style]}>
-      <Icon name="disconnect" size={18} color="textSecondary" />
-      <AppText variant="label" maxFontSizeMultiplier={1.15} style={styles.text}>
-        {isDisconnected ? messages.noCamera : messages.noControl}
-      </AppText>
-      {isDisconnected && (
-        <Button
-          isCompact
-          variant="emphasized"
-          label={messages.connect}
-          onPress={() => navigator.showRoot('Connect')}
-        />
-      )}
+    <View style={style}>
+      <NoticeBar
+        icon={{name: 'disconnect', color: 'textSecondary'}}
+        text={isDisconnected ? messages.noCamera : messages.noControl}
+        action={isDisconnected ? connectAction : undefined}
+      />
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: MINIMUM_TOUCH_SIZE,
-    paddingLeft: 12,
-    borderRadius: radii.button,
-    backgroundColor: colors.raised,
-  },
-  text: {flex: 1, paddingHorizontal: 8},
-});

@@ -4,13 +4,16 @@ import {isSameYear} from 'date-fns/isSameYear';
 import {parseISO} from 'date-fns/parseISO';
 
 import type {Shot} from '../../camera/control/shot';
+import {messages as commonMessages} from '../../components/messages';
 import {formatEv, formatKelvin, MISSING_VALUE} from '../../helpers/format';
 import {messages} from './messages';
+
+const RECENT_DAY_NAMES = [commonMessages.today, commonMessages.yesterday];
 
 export function formatSaveTime(savedAt: string, now: Date): string {
   const date = parseISO(savedAt);
   const day =
-    [messages.today, messages.yesterday][differenceInCalendarDays(now, date)] ??
+    RECENT_DAY_NAMES[differenceInCalendarDays(now, date)] ??
     format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
   return `${day} ${format(date, 'HH:mm')}`;
 }

@@ -7,14 +7,12 @@ export const messages = {
   noControl: 'The camera can’t be controlled right now',
   connect: 'Connect',
 
-  card: (slot: PresetSlot): string => `Preset ${slot}`,
-  activeSlot: (slot: PresetSlot): string => `${slot}, current shot`,
-  moving: (slot: PresetSlot): string => `Moving to ${slot}`,
+  formatCardLabel: (slot: PresetSlot): string => `Preset ${slot}`,
+  formatActiveSlot: (slot: PresetSlot): string => `${slot}, current shot`,
+  formatProgressLabel: (slot: PresetSlot): string => `Moving to ${slot}`,
   empty: 'Empty',
-  emptyHint: (slot: PresetSlot): string =>
+  formatEmptyHint: (slot: PresetSlot): string =>
     `Frame a shot, then tap +${slot} on the monitor.`,
-  today: 'Today',
-  yesterday: 'Yesterday',
   pan: 'Pan',
   tilt: 'Tilt',
   zoom: 'Zoom',
@@ -29,13 +27,14 @@ export const messages = {
   recall: 'Recall',
   rename: 'Rename',
   clear: 'Clear',
-  slotAction: (action: string, slot: PresetSlot): string => `${action} ${slot}`,
-  clearTitle: (slot: PresetSlot): string => `Clear preset ${slot}?`,
-  clearDescription: (label: string): string =>
-    `“${label}” will be deleted. This can’t be undone.`,
-  renameTitle: (slot: PresetSlot): string => `Rename preset ${slot}`,
+  formatActionLabel: (action: string, slot: PresetSlot): string =>
+    `${action} ${slot}`,
+  formatClearTitle: (slot: PresetSlot): string => `Clear preset ${slot}?`,
+  formatClearDescription: (label: string): string =>
+    `The shot saved as “${label}” will be deleted. This can’t be undone.`,
+  formatRenameTitle: (slot: PresetSlot): string => `Rename preset ${slot}`,
   label: 'Label',
-  labelLength: (length: number, maximumLength: number): string =>
+  formatLabelLength: (length: number, maximumLength: number): string =>
     `${length}/${maximumLength}`,
   save: 'Save',
 
@@ -43,10 +42,10 @@ export const messages = {
   whiteBalance: 'White balance',
   autofocus: 'AF-S refocus',
   extrasHint:
-    'Pan, tilt and zoom are always saved. These are saved and recalled only while switched on.',
+    'Pan, tilt and zoom are always saved. Each setting above is saved and recalled only while it is on.',
   movement: 'Movement',
   recallTime: 'Recall time',
-  recallSeconds: (seconds: number): string =>
+  formatRecallTime: (seconds: number): string =>
     seconds === 0 ? 'Fast' : `${seconds} s`,
   recallTimeHint:
     'A move takes at least this long. Choose a longer time when viewers will see it.',

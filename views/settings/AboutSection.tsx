@@ -33,7 +33,7 @@ export const AboutSection: FC = () => {
       </ListCard>
       <DeleteDataButton />
       <AppText variant="secondary" color="textSecondary" style={styles.version}>
-        {messages.version(version)}
+        {messages.formatVersion(version)}
       </AppText>
     </Section>
   );

@@ -1,8 +1,7 @@
 import type {FC} from 'react';
 
 import {ListCard} from '../../components/Card';
-import {Row} from '../../components/forms/Row';
-import {SegmentedPicker} from '../../components/forms/SegmentedPicker';
+import {PickerRow} from '../../components/forms/PickerRow';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {Section} from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -21,14 +20,12 @@ export const DisplaySection: FC = () => {
   return (
     <Section title={messages.display}>
       <ListCard>
-        <Row label={messages.orientation}>
-          <SegmentedPicker
-            label={messages.orientation}
-            options={ORIENTATION_OPTIONS}
-            value={settings.orientation}
-            onChange={orientation => dispatch(updateSettings({orientation}))}
-          />
-        </Row>
+        <PickerRow
+          label={messages.orientation}
+          options={ORIENTATION_OPTIONS}
+          value={settings.orientation}
+          onChange={orientation => dispatch(updateSettings({orientation}))}
+        />
         <SwitchRow
           label={messages.keepAwake}
           description={messages.keepAwakeDescription}

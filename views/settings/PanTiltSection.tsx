@@ -1,8 +1,7 @@
 import type {FC} from 'react';
 
 import {ListCard} from '../../components/Card';
-import {Row} from '../../components/forms/Row';
-import {SegmentedPicker} from '../../components/forms/SegmentedPicker';
+import {PickerRow} from '../../components/forms/PickerRow';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {Section} from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -20,14 +19,12 @@ export const PanTiltSection: FC = () => {
   return (
     <Section title={messages.panAndTilt}>
       <ListCard>
-        <Row label={messages.speedCurve}>
-          <SegmentedPicker
-            label={messages.speedCurve}
-            options={SPEED_CURVE_OPTIONS}
-            value={settings.speedCurve}
-            onChange={speedCurve => dispatch(updateSettings({speedCurve}))}
-          />
-        </Row>
+        <PickerRow
+          label={messages.speedCurve}
+          options={SPEED_CURVE_OPTIONS}
+          value={settings.speedCurve}
+          onChange={speedCurve => dispatch(updateSettings({speedCurve}))}
+        />
         <SwitchRow
           label={messages.invertPan}
           value={settings.invertPan}

@@ -22,5 +22,5 @@ export const messages = {
   deleteDescription:
     'This disconnects the camera and deletes your presets, saved cameras and settings. It can’t be undone. Recordings on the camera stay.',
   deleteConfirm: 'Delete',
-  version: (version: string): string => `Panbar ${version}`,
+  formatVersion: (version: string): string => `Panbar ${version}`,
 } as const;

@@ -4,6 +4,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {colors, radii} from '../../helpers/theme';
 import {FALSE_COLOR_BANDS} from '../../scopes/falseColor';
+import {scopeColors} from '../../scopes/palette';
 import {useAppSelector} from '../../store/hooks';
 import {selectMonitorSettings} from '../../store/monitorSettings';
 import {messages} from './messages';
@@ -50,10 +51,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    width: 290,
-    height: 28,
     paddingHorizontal: 10,
-    backgroundColor: colors.overlay,
+    backgroundColor: scopeColors.panel,
     borderColor: colors.overlayBorder,
     borderRadius: radii.scope,
     borderWidth: 1,

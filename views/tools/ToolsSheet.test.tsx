@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {selectIsCleanView} from '../../store/monitor';
 import {selectMonitorSettings} from '../../store/monitorSettings';
 import {renderTool} from '../../test/support/renderTool';
+import {setFontScale} from '../../test/support/setFontScale';
 import {FalseColorLegend} from './FalseColorLegend';
 import {ToolsSheet} from './ToolsSheet';
 
@@ -24,6 +25,8 @@ const stepControl = (name, actionName) =>
     nativeEvent: {actionName},
   });
 
+beforeEach(() => setFontScale(1));
+
 it.each([
   ['Waveform', 'waveform'],
   ['Histogram', 'histogram'],
@@ -42,6 +45,15 @@ it.each([
   expect(screen.getByRole('switch', {checked: true})).toHaveAccessibleName(
     name,
   );
+});
+
+it('turns on a scope from the list that large text shows', () => {
+  setFontScale(2);
+  const {getSettings} = renderSheet();
+
+  fireEvent.press(screen.getByRole('switch', {name: 'Vectorscope'}));
+
+  expect(getSettings().vectorscope).toBe(true);
 });
 
 it.each([

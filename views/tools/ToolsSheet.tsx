@@ -1,17 +1,16 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ListCard} from '../../components/Card';
 import {LinkRow} from '../../components/forms/LinkRow';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/Sheet';
-import {SCOPE_KINDS} from '../../scopes/ScopeWorker';
 import {useAppDispatch} from '../../store/hooks';
 import {setCleanView} from '../../store/monitor';
 import {FOCUS_CHECK_MAGNIFICATION} from '../monitor/live-view/pictureTransform';
 import {messages} from './messages';
-import {PickerRow} from './sheet/PickerRow';
-import {ScopeTile} from './sheet/ScopeTile';
+import {ScopeSwitches} from './sheet/ScopeSwitches';
+import {ToolPicker} from './sheet/ToolPicker';
 import {ToolSwitch} from './sheet/ToolSwitch';
 import {ZebraControls} from './sheet/ZebraControls';
 
@@ -26,11 +25,7 @@ export const ToolsSheet: FC<{onClose: () => void}> = ({onClose}) => {
   return (
     <Sheet title={messages.title} onClose={onClose}>
       <Section title={messages.sections.scopes}>
-        <View style={styles.tiles}>
-          {SCOPE_KINDS.map(kind => (
-            <ScopeTile key={kind} kind={kind} />
-          ))}
-        </View>
+        <ScopeSwitches />
       </Section>
       <Section title={messages.sections.exposure}>
         <ListCard isRaised>
@@ -42,8 +37,8 @@ export const ToolsSheet: FC<{onClose: () => void}> = ({onClose}) => {
         <ListCard isRaised>
           <View>
             <ToolSwitch tool="peaking" />
-            <PickerRow field="peakingColor" />
-            <PickerRow field="peakingLevel" />
+            <ToolPicker field="peakingColor" />
+            <ToolPicker field="peakingLevel" />
           </View>
           <ToolSwitch
             tool="focusCheck"
@@ -57,7 +52,7 @@ export const ToolsSheet: FC<{onClose: () => void}> = ({onClose}) => {
         <ListCard isRaised>
           <View>
             <ToolSwitch tool="grid" />
-            <PickerRow field="gridType" />
+            <ToolPicker field="gridType" />
           </View>
           <LinkRow
             label={messages.cleanView}
@@ -69,7 +64,3 @@ export const ToolsSheet: FC<{onClose: () => void}> = ({onClose}) => {
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-});

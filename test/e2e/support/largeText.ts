@@ -1,21 +1,37 @@
 import type {Page} from '@playwright/test';
 
 /**
- * Scales the text on screen as the system's font scale does. react-native-web ignores that scale,
- * so this reads each Text's `allowFontScaling` and `maxFontSizeMultiplier` from its React fiber.
+ * Applies the system's font scale, which react-native-web ignores, through React's fibers: it sets
+ * `fontScale` in each `useWindowDimensions` state, and scales each Text as far as its props allow.
  */
 export const emulateFontScale = (page: Page, fontScale: number) =>
-  page.evaluate(scale => {
-    for (const element of document.querySelectorAll('[dir=auto]:not(input)')) {
+  page.evaluate(async scale => {
+    const findTextElements = () => [...document.querySelectorAll('[dir=auto]')];
+    const getLinkedList = (node, link) =>
+      node ? [node, ...getLinkedList(node[link], link)] : [];
+    const getAncestorFibers = element => {
       const fiberKey = Object.keys(element).find(key =>
         key.startsWith('__reactFiber'),
       );
-      let fiber = element[fiberKey];
-      while (fiber.type?.displayName !== 'Text') {
-        fiber = fiber.return;
+      return getLinkedList(element[fiberKey], 'return');
+    };
+
+    for (const fiber of new Set(
+      findTextElements().flatMap(getAncestorFibers),
+    )) {
+      for (const hook of getLinkedList(fiber.memoizedState, 'next')) {
+        if (hook.memoizedState?.fontScale === 1) {
+          hook.queue.dispatch(state => ({...state, fontScale: scale}));
+        }
       }
+    }
+    await new Promise(resolve => requestIdleCallback(resolve, {timeout: 2000}));
+
+    for (const element of findTextElements()) {
       const {allowFontScaling = true, maxFontSizeMultiplier = Infinity} =
-        fiber.memoizedProps;
+        getAncestorFibers(element).find(fiber =>
+          ['Text', 'TextInput'].includes(fiber.type?.displayName),
+        ).memoizedProps;
       const factor = allowFontScaling
         ? Math.min(scale, maxFontSizeMultiplier)
         : 1;

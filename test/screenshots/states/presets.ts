@@ -11,6 +11,7 @@ import {
   readStoreState,
 } from '../../e2e/support/preview';
 import type {ScreenState} from '../ScreenState';
+import {scrollToHeading} from '../scrollToHeading';
 
 const toggleSwitch = (page: Page, name: string) =>
   page.getByRole('switch', {name, exact: true}).click();
@@ -85,16 +86,22 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'presets-widest-label',
+    async openState(page) {
+      await openMonitor(page);
+      await storePose(page, 'A', {pan: -140, tilt: -35, zoom: 4});
+      await openTab(page, 'Presets');
+      await renamePreset(page, 'A', 'W'.repeat(12));
+    },
+  },
+  {
     name: 'presets-settings',
     async openState(page) {
       await openMonitor(page);
       await openTab(page, 'Presets');
       await toggleSwitch(page, 'EV');
     },
-    refreshState: page =>
-      page
-        .getByRole('heading', {name: 'Preset settings'})
-        .evaluate(heading => heading.scrollIntoView()),
+    refreshState: page => scrollToHeading(page, 'Preset settings'),
   },
   {
     name: 'presets-locked',

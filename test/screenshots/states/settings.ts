@@ -3,6 +3,7 @@ import type {Page} from '@playwright/test';
 import {openTabWithoutCamera} from '../../e2e/support/presets';
 import {getButton} from '../../e2e/support/preview';
 import type {ScreenState} from '../ScreenState';
+import {scrollToHeading} from '../scrollToHeading';
 
 const openSettings = (page: Page) => openTabWithoutCamera(page, 'Settings');
 
@@ -14,6 +15,11 @@ async function openLegal(page: Page) {
 export const states: ScreenState[] = [
   {name: 'settings-list', isMainState: true, openState: openSettings},
   {name: 'settings-legal', openState: openLegal},
+  {
+    name: 'settings-credits',
+    openState: openLegal,
+    refreshState: page => scrollToHeading(page, 'Credits'),
+  },
   {
     name: 'settings-licence-text',
     async openState(page) {

@@ -1,8 +1,7 @@
-import type {Page} from '@playwright/test';
-
 import {getButton, openMonitor} from '../../e2e/support/preview';
 import {setCameraPose, toggleTools} from '../../e2e/support/tools';
 import type {ScreenState} from '../ScreenState';
+import {scrollToHeading} from '../scrollToHeading';
 
 const WINDOW_POSE = {pan: -35};
 const CHART_POSE = {pan: 50, zoom: 2};
@@ -36,10 +35,7 @@ function createSheetState(
       await toggleTools(page, ...tools);
       await getButton(page, 'Tools').tap();
     },
-    refreshState: (page: Page) =>
-      page
-        .getByRole('heading', {name: section})
-        .evaluate(heading => heading.scrollIntoView()),
+    refreshState: page => scrollToHeading(page, section),
   };
 }
 

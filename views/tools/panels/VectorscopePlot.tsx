@@ -46,7 +46,7 @@ export const VectorscopePlot: FC<ScopePlotProps> = ({size, image}) => {
 
   return (
     <>
-      <Canvas style={size}>
+      <Canvas colorSpace="srgb" style={size}>
         <ScopeTrace
           image={image}
           rect={{

@@ -31,7 +31,7 @@ export const WaveformPlot: FC<ScopePlotProps> = ({size, image}) => {
 
   return (
     <>
-      <Canvas style={size}>
+      <Canvas colorSpace="srgb" style={size}>
         <Group
           origin={{x: plot.x + plot.width / 2, y: 0}}
           transform={[{scaleX: isMirrored ? -1 : 1}]}>

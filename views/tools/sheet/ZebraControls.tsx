@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {CARD_PADDING} from '../../../helpers/theme';
 import {AppText} from '../../../components/AppText';
 import {ValueSlider} from '../../../components/forms/ValueSlider';
 import {Icon} from '../../../components/Icon';
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
     paddingBottom: 12,
   },
   noteText: {flex: 1},
