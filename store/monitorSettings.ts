@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Range} from '../helpers/math';
 
-export const MONITOR_TOOLS = [
+const MONITOR_TOOLS = [
   'waveform',
   'zebra',
   'grid',

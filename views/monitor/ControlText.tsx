@@ -1,14 +1,14 @@
 import type {FC} from 'react';
 
 import {AppText, type AppTextProps} from '../../components/AppText';
-import {CONTROL_FONT_SCALE} from './overlayStyles';
+import {fontScaleLimits} from '../../helpers/theme';
 
 /** One line of text inside a control of fixed size. */
 export const ControlText: FC<AppTextProps> = props => (
   <AppText
     variant="label"
     numberOfLines={1}
-    maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+    maxFontSizeMultiplier={fontScaleLimits.fixed}
     {...props}
   />
 );

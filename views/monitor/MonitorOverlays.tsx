@@ -21,7 +21,7 @@ interface MonitorOverlaysProps {
   banners: Banners;
 }
 
-/** Everything that comes and goes around the controls, each in its own rectangle. */
+/** Banners, status message, badges, scopes, legend and toast, each in its own rectangle. */
 export const MonitorOverlays: FC<MonitorOverlaysProps> = ({
   layout,
   banners,
@@ -41,7 +41,7 @@ export const MonitorOverlays: FC<MonitorOverlaysProps> = ({
         <View
           style={[
             getRectStyle(layout.toast),
-            overlayStyles.container,
+            overlayStyles.pointerEventsBoxNone,
             styles.toastRow,
           ]}>
           <ToastBar style={isLandscape && styles.fittedToast} />

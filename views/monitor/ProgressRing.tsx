@@ -19,7 +19,7 @@ interface RingHalfProps {
   progress: SharedValue<number>;
 }
 
-/** A window on one half of the ring, into which a half circle turns. */
+/** Clips to one half of the ring, into which a half circle rotates. */
 const RingHalf: FC<RingHalfProps> = ({index, progress}) => {
   const rotationStyle = useAnimatedStyle(() => {
     const halfTurns = clampValue(progress.get() * 2, index, index + 1);
@@ -28,7 +28,7 @@ const RingHalf: FC<RingHalfProps> = ({index, progress}) => {
   });
   const sideStyle = index === 0 ? styles.right : styles.left;
   return (
-    <View style={[styles.window, sideStyle]}>
+    <View style={[styles.clip, sideStyle]}>
       <Animated.View
         style={[
           overlayStyles.round,
@@ -61,14 +61,14 @@ export const ProgressRing: FC<ProgressRingProps> = ({
       withTiming(progress, {
         duration: durationMs,
         easing: Easing.linear,
-        // The movement is the information.
+        // Reduce Motion would skip to the end and so misreport the progress.
         reduceMotion: ReduceMotion.Never,
       }),
     );
   }, [shownProgress, progress, durationMs]);
 
   return (
-    <View style={[style, overlayStyles.untouchable]}>
+    <View style={[style, overlayStyles.pointerEventsNone]}>
       <RingHalf index={0} progress={shownProgress} />
       <RingHalf index={1} progress={shownProgress} />
     </View>
@@ -76,7 +76,7 @@ export const ProgressRing: FC<ProgressRingProps> = ({
 };
 
 const styles = StyleSheet.create({
-  window: {
+  clip: {
     position: 'absolute',
     width: '50%',
     height: '100%',

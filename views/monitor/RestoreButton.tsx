@@ -17,7 +17,7 @@ import {messages} from './messages';
 import {RoundButton} from './RoundButton';
 
 const VISIBLE_DURATION_MS = 3000;
-/** Unobtrusive on a mirrored screen, but still there to find. */
+/** Unobtrusive on a mirrored screen, but still visible. */
 const FADED_OPACITY = 0.35;
 
 /** Ends clean view, as does Android Back. */

@@ -7,7 +7,8 @@ export const messages = {
     focusReticle: 'Focus point',
     tracking: 'Tracking',
     frozen: 'Picture frozen',
-    focusCheck: (magnification: string) => `Focus check ${magnification}`,
+    formatFocusCheck: (magnification: string): string =>
+      `Focus check ${magnification}`,
   },
   arc: {
     joystick: 'Joystick',
@@ -16,8 +17,8 @@ export const messages = {
     tiltUp: 'Tilt up',
     tiltDown: 'Tilt down',
     zoom: 'Zoom',
-    store: (slot: PresetSlot) => `Store ${slot}`,
-    recall: (slot: PresetSlot) => `Recall ${slot}`,
+    formatStoreLabel: (slot: PresetSlot): string => `Store ${slot}`,
+    formatRecallLabel: (slot: PresetSlot): string => `Recall ${slot}`,
     emptySlot: 'Empty',
     locked: 'Locked',
   },
@@ -52,8 +53,8 @@ export const messages = {
       reconnecting: 'Reconnecting',
       failed: 'Failed',
     },
-    battery: (percent: number) => `Battery ${percent}%`,
-    lowBattery: (percent: number) => `Battery low, ${percent}%`,
+    formatBattery: (percent: number): string => `Battery ${percent}%`,
+    formatLowBattery: (percent: number): string => `Battery low, ${percent}%`,
     overheat: 'Temperature warning',
     startRecording: 'Start recording',
     stopRecording: 'Stop recording',
@@ -88,7 +89,7 @@ export const messages = {
   },
   status: {
     noCamera: 'No camera connected',
-    noCameraHint: 'Connect a camera to see its picture and steer it.',
+    noCameraHint: 'Connect one to watch and steer it.',
     connect: 'Connect',
     connecting: 'Connecting…',
     connectingHint: 'Keep the camera on and close by.',
@@ -97,9 +98,9 @@ export const messages = {
     controlOnly: 'No video — control only',
     retryVideo: 'Retry video',
     openSettings: 'Open Settings',
-    reconnecting: (attempt: number, attemptCount: number) =>
+    formatReconnecting: (attempt: number, attemptCount: number): string =>
       `Reconnecting — ${attempt} of ${attemptCount}`,
-    reconnectingHint: 'The link to the camera dropped. This is not live.',
+    reconnectingHint: 'The link dropped. This is not live.',
     retry: 'Retry',
     chooseCamera: 'Choose camera',
     playback: 'Playback is open on the camera',
@@ -113,7 +114,8 @@ export const messages = {
     needsWifi: 'This camera needs Wi-Fi for control.',
     heatReminder: 'On for 45 minutes. Keep the camera cool.',
     dismiss: 'Dismiss',
-    experimental: 'Experimental camera. Some controls may not work.',
+    experimental:
+      'Experimental camera. Some\xa0controls\xa0may\xa0not\xa0work.',
     experimentalShort: 'Experimental',
   },
   showControls: 'Show controls',

@@ -7,9 +7,6 @@ import {
   radii,
 } from '../../helpers/theme';
 
-/** The limit of system text scaling inside a control of fixed size. */
-export const CONTROL_FONT_SCALE = 1.1;
-
 /** The styles that the controls over the picture share. */
 export const overlayStyles = StyleSheet.create({
   surface: {
@@ -30,7 +27,6 @@ export const overlayStyles = StyleSheet.create({
   },
   pressed: {opacity: PRESSED_OPACITY},
   dimmed: {opacity: DISABLED_OPACITY},
-  untouchable: {pointerEvents: 'none'},
-  /** Only the children take touches. */
-  container: {pointerEvents: 'box-none'},
+  pointerEventsNone: {pointerEvents: 'none'},
+  pointerEventsBoxNone: {pointerEvents: 'box-none'},
 });

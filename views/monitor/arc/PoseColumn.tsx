@@ -4,12 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {Readout} from '../../../components/Readout';
 import {formatDegrees} from '../../../helpers/format';
 import type {Rect} from '../../../helpers/geometry';
-import {colors, radii} from '../../../helpers/theme';
+import {radii} from '../../../helpers/theme';
 import {useServices} from '../../../services/ServicesContext';
 import {selectIsControlAvailable} from '../../../store/connection';
 import {useAppSelector, useCameraValue} from '../../../store/hooks';
+import {selectPictureSize} from '../../../store/video';
 import {selectCardTimeText, selectFormatText} from '../details/recordingText';
 import {getRectStyle} from '../layout/getRectStyle';
+import {isWidePicture} from '../layout/portraitLayout';
 import {messages} from '../messages';
 import {overlayStyles} from '../overlayStyles';
 import {RoundButton} from '../RoundButton';
@@ -29,12 +31,19 @@ export const PoseColumn: FC<{rect: Rect}> = ({rect}) => {
   const canRecenter = useIsFeatureAvailable('recenter');
   const formatText = useAppSelector(selectFormatText);
   const cardTimeText = useAppSelector(selectCardTimeText);
+  const isOverPicture = !isWidePicture(useAppSelector(selectPictureSize));
 
   return (
-    <View style={[getRectStyle(rect), overlayStyles.container, styles.column]}>
+    <View
+      style={[
+        getRectStyle(rect),
+        overlayStyles.pointerEventsBoxNone,
+        styles.column,
+      ]}>
       <View
         style={[
-          overlayStyles.untouchable,
+          isOverPicture && overlayStyles.surface,
+          overlayStyles.pointerEventsNone,
           styles.readouts,
           !isControlAvailable && overlayStyles.dimmed,
         ]}>
@@ -56,12 +65,10 @@ export const PoseColumn: FC<{rect: Rect}> = ({rect}) => {
 
 const styles = StyleSheet.create({
   column: {alignItems: 'center', justifyContent: 'flex-end', gap: 8},
-  // The background shows only over a tall picture.
   readouts: {
     alignSelf: 'stretch',
     gap: 12,
     paddingVertical: 10,
     borderRadius: radii.button,
-    backgroundColor: colors.scrim,
   },
 });

@@ -6,7 +6,6 @@ import type {Rect} from '../../../helpers/geometry';
 import {
   type ColorRole,
   colors,
-  fonts,
   MOTION_DURATION_MS,
 } from '../../../helpers/theme';
 import {selectIsControlAvailable} from '../../../store/connection';
@@ -14,12 +13,12 @@ import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {type PresetSlot, selectPreset} from '../../../store/presets';
 import {selectIsSlotActive, selectRecallProgress} from '../../../store/recall';
 import {recallPreset} from '../../../store/recallThunks';
-import {ControlText} from '../ControlText';
 import {getRectStyle} from '../layout/getRectStyle';
 import {messages} from '../messages';
 import {overlayStyles} from '../overlayStyles';
 import {ProgressRing} from '../ProgressRing';
 import {MultiTouchButton} from '../touch/MultiTouchButton';
+import {SlotText} from './SlotText';
 import {useAreSlotsLocked} from './useAreSlotsLocked';
 
 interface RecallButtonProps {
@@ -38,12 +37,12 @@ export const RecallButton: FC<RecallButtonProps> = ({slot, rect}) => {
   const isActive = isAtPose && progress === null;
   const label = preset?.label ?? messages.arc.emptySlot;
   const enabledColor: ColorRole = preset === null ? 'textSecondary' : 'text';
-  const restingColor = isControlAvailable ? enabledColor : 'textDisabled';
-  const textColor = isActive ? 'onAccent' : restingColor;
+  const inactiveColor = isControlAvailable ? enabledColor : 'textDisabled';
+  const textColor = isActive ? 'onAccent' : inactiveColor;
 
   return (
     <MultiTouchButton
-      aria-label={messages.arc.recall(slot)}
+      aria-label={messages.arc.formatRecallLabel(slot)}
       aria-valuetext={isLocked ? `${label}, ${messages.arc.locked}` : label}
       aria-selected={isActive}
       aria-busy={progress !== null}
@@ -59,12 +58,7 @@ export const RecallButton: FC<RecallButtonProps> = ({slot, rect}) => {
           preset === null && styles.empty,
           isActive && overlayStyles.active,
         ]}>
-        <ControlText color={textColor} style={styles.letter}>
-          {slot}
-        </ControlText>
-        <ControlText color={textColor} style={styles.label}>
-          {label}
-        </ControlText>
+        <SlotText slot={slot} label={label} color={textColor} />
       </View>
       {progress !== null && (
         <ProgressRing
@@ -85,8 +79,6 @@ export const RecallButton: FC<RecallButtonProps> = ({slot, rect}) => {
 
 const styles = StyleSheet.create({
   empty: {borderStyle: 'dashed', borderColor: colors.textDisabled},
-  letter: {fontFamily: fonts.bold, fontSize: 18, lineHeight: 20},
-  label: {fontSize: 10, lineHeight: 13, maxWidth: 42},
   lock: {
     position: 'absolute',
     top: -2,

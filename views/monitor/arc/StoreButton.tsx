@@ -27,7 +27,7 @@ export const StoreButton: FC<StoreButtonProps> = ({slot, rect}) => {
 
   return (
     <MultiTouchButton
-      aria-label={messages.arc.store(slot)}
+      aria-label={messages.arc.formatStoreLabel(slot)}
       aria-valuetext={isLocked ? messages.arc.locked : undefined}
       disabled={!isControlAvailable}
       onPress={() => dispatch(storePreset(slot))}

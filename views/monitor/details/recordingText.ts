@@ -16,7 +16,7 @@ export function formatElapsedTime(seconds: number): string {
   return hours > 0 ? `${hours}:${clock}` : clock;
 }
 
-/** Such as "2h 10m", "9m" or "45s". Rounds down, so that it never promises too much. */
+/** Such as "2h 10m", "9m" or "45s". Rounds down, so that it never overstates `seconds`. */
 export function formatRemainingTime(seconds: number): string {
   const hours = secondsToHours(seconds);
   const minutes = secondsToMinutes(seconds) % 60;

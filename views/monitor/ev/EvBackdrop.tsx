@@ -5,7 +5,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {closePanel} from '../../../store/monitor';
 import {TouchArea} from '../touch/TouchArea';
 
-/** Lies between the picture and the controls, so that the tap that ends EV mode does not focus. */
+/** Covers the picture but not the controls, so that the tap that ends EV mode does not focus. */
 export const EvBackdrop: FC = () => {
   const dispatch = useAppDispatch();
   return (

@@ -13,7 +13,7 @@ const IDLE_TIMEOUT_MS = 5000;
 export interface EvControl {
   setEv(ev: number): void;
   stepEv(stepCount: number): void;
-  /** An upward drag raises EV by one step per `stepDistance` points, from where it stands. */
+  /** An upward drag raises EV by one step per `stepDistance` points, from its current value. */
   createDragHandlers(stepDistance: number): TouchHandlers;
 }
 

@@ -1,14 +1,20 @@
-import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import type {PickerOption} from '../../../components/forms/SegmentedPicker';
 import {Touchable} from '../../../components/Touchable';
-import {colors} from '../../../helpers/theme';
+import {CARD_PADDING, colors, radii} from '../../../helpers/theme';
 import {ControlText} from '../ControlText';
 import {overlayStyles} from '../overlayStyles';
 
-/** Holds one character at the largest text size, with some space around the label. */
+/** Fits one character at the largest text size, with some space around the label. */
 const WIDTH_PER_CHARACTER = 10;
 /** An even count cuts an option in half at each end, which shows that the row scrolls. */
 const VISIBLE_OPTION_COUNT = 4;
@@ -21,6 +27,13 @@ interface OptionRowProps<Value> {
   value: Value | null;
   disabled: boolean;
   onChange: (value: Value) => void;
+}
+
+function computeCenterX(widths: number[], index: number): number {
+  const startX = widths
+    .slice(0, index)
+    .reduce((sum, width) => sum + width, STRIP_PADDING);
+  return startX + widths[index] / 2;
 }
 
 /**
@@ -37,18 +50,22 @@ export const OptionRow = <Value,>({
   const scrollRef = useRef<ScrollView>(null);
   const [stripWidth, setStripWidth] = useState(0);
   const selectedIndex = options.findIndex(option => option.value === value);
-  const optionWidth = Math.max(
-    ...options.map(option => option.label.length * WIDTH_PER_CHARACTER),
-    stripWidth / VISIBLE_OPTION_COUNT,
+  const widths = options.map(option =>
+    Math.max(
+      option.label.length * WIDTH_PER_CHARACTER,
+      stripWidth / VISIBLE_OPTION_COUNT,
+    ),
   );
+  const selectedCenterX =
+    selectedIndex < 0 ? null : computeCenterX(widths, selectedIndex);
 
-  useEffect(() => {
-    if (selectedIndex >= 0) {
-      const x =
-        STRIP_PADDING + (selectedIndex + 0.5) * optionWidth - stripWidth / 2;
-      scrollRef.current?.scrollTo({x: Math.max(0, x), animated: false});
+  const scrollToSelection = useCallback(() => {
+    if (selectedCenterX !== null) {
+      const x = Math.max(0, selectedCenterX - stripWidth / 2);
+      scrollRef.current?.scrollTo({x, animated: false});
     }
-  }, [selectedIndex, optionWidth, stripWidth]);
+  }, [selectedCenterX, stripWidth]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <View style={styles.row}>
@@ -63,6 +80,8 @@ export const OptionRow = <Value,>({
           aria-label={label}
           showsHorizontalScrollIndicator={false}
           onLayout={event => setStripWidth(event.nativeEvent.layout.width)}
+          // A native scroll view clamps the offset to the content that it has laid out so far.
+          onContentSizeChange={scrollToSelection}
           contentContainerStyle={styles.options}>
           {options.map((option, index) => (
             <Touchable
@@ -72,7 +91,7 @@ export const OptionRow = <Value,>({
               aria-checked={index === selectedIndex}
               disabled={disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.option, {width: optionWidth}]}>
+              style={[styles.option, {width: widths[index]}]}>
               <View
                 style={[
                   overlayStyles.centered,
@@ -80,7 +99,7 @@ export const OptionRow = <Value,>({
                   index === selectedIndex && styles.selectedChip,
                 ]}>
                 <ControlText
-                  variant="number"
+                  variant={/\d/.test(option.label) ? 'number' : 'label'}
                   color={index === selectedIndex ? 'accent' : 'textSecondary'}>
                   {option.label}
                 </ControlText>
@@ -92,7 +111,7 @@ export const OptionRow = <Value,>({
           <View
             style={[
               StyleSheet.absoluteFill,
-              overlayStyles.untouchable,
+              overlayStyles.pointerEventsNone,
               styles.edgeFade,
             ]}
           />
@@ -108,13 +127,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     padding: 4,
-    paddingLeft: 14,
+    paddingLeft: CARD_PADDING,
   },
   label: {width: 64},
   options: {flexGrow: 1, paddingHorizontal: STRIP_PADDING},
   strip: {
     flex: 1,
-    borderRadius: 12,
+    borderRadius: radii.tile,
     overflow: 'hidden',
     backgroundColor: colors.background,
   },

@@ -27,9 +27,9 @@ function computeControls(
   picture: Rect,
   screenHeight: number,
 ): ControlLayout {
-  const hasRoom =
+  const hasSpace =
     area.height >= getArcHeight(REGULAR_ARC) + ARC_GAP + EV_BUTTON_SIZE;
-  const arc = computeArcLayout(area, hasRoom ? REGULAR_ARC : COMPACT_ARC);
+  const arc = computeArcLayout(area, hasSpace ? REGULAR_ARC : COMPACT_ARC);
   return {
     arc,
     evButton: {
@@ -48,7 +48,7 @@ function computeControls(
   };
 }
 
-/** The top right corner of `area`: above the arc, and beside the EV controls if they are in the way. */
+/** The top right corner of `area`: above the arc, and beside the EV controls if it would overlap them. */
 function computeVectorscopeCorner(
   area: Rect,
   picture: Rect,
@@ -63,7 +63,7 @@ function computeVectorscopeCorner(
   return {x: right - size, y: area.y, width: size, height: size};
 }
 
-/** The picture fills the screen and everything else lies over it. */
+/** The picture fills the screen and everything else overlays it. */
 export function computeLandscapeLayout(input: LayoutInput): MonitorLayout {
   const liveView = {x: 0, y: 0, ...input.screenSize};
   // The controls follow a 16:9 picture whatever the stream's shape, so that they never move.

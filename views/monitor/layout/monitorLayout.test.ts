@@ -125,19 +125,19 @@ describe.each(SCREENS)('at %i×%i', (width, height, insets) => {
   });
 
   it('no control moves when overlays appear', () => {
-    const plain = computeMonitorLayout(inputs[0]);
+    const bareLayout = computeMonitorLayout(inputs[0]);
 
-    const crowded = computeMonitorLayout({
+    const fullLayout = computeMonitorLayout({
       ...inputs[0],
       bannerHeight: 44,
       hasLegend: true,
       scopeKinds: ALL_SCOPES,
     });
 
-    expect(crowded).toMatchObject({
-      topBar: plain.topBar,
-      controls: plain.controls,
-      overlays: {status: plain.overlays.status},
+    expect(fullLayout).toMatchObject({
+      topBar: bareLayout.topBar,
+      controls: bareLayout.controls,
+      overlays: {status: bareLayout.overlays.status},
     });
   });
 });
@@ -148,6 +148,14 @@ it('docks the scopes under a wide picture on a tall phone', () => {
   const {overlays} = computeMonitorLayout({...input, scopeKinds: ALL_SCOPES});
 
   expect(overlays.scopes.waveform).toMatchObject({x: 12, y: 382, height: 98});
+});
+
+it('docks the toast under the scopes when both fit', () => {
+  const [input] = listInputs(412, 835, {top: 24});
+
+  const {overlays} = computeMonitorLayout({...input, scopeKinds: ALL_SCOPES});
+
+  expect(overlays.toast.y - getBottom(overlays.scopes.waveform)).toBe(4);
 });
 
 it.each([

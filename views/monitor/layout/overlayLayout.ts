@@ -23,6 +23,10 @@ export function excludeBannerRow(area: Rect, bannerHeight: number): Rect {
     : area;
 }
 
+export function computeStatusRect({area, picture}: OverlaySpace): Rect {
+  return limitWidth(area, MAXIMUM_STATUS_WIDTH, getCenter(picture).x);
+}
+
 /**
  * Divides an area into rows: from the top, banner, scopes, toast and legend. The toast's row is
  * always reserved, so that nothing moves when one appears.
@@ -45,7 +49,7 @@ export function computeOverlayLayout(
     computeCornerScopeSize(picture.width),
     vectorscopeCorner,
   );
-  const status = insetRect(area, 0, MINIMUM_TOUCH_SIZE);
+  const statusArea = insetRect(area, 0, MINIMUM_TOUCH_SIZE);
   return {
     banner,
     scopes,
@@ -56,6 +60,6 @@ export function computeOverlayLayout(
     ),
     toast: limitWidth(toast, MAXIMUM_TOAST_WIDTH, centerX),
     legend: limitWidth(legend, LEGEND_SIZE.width, centerX),
-    status: limitWidth(status, MAXIMUM_STATUS_WIDTH, centerX),
+    status: computeStatusRect({area: statusArea, picture}),
   };
 }

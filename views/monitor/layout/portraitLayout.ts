@@ -20,6 +20,11 @@ import type {
 const POSE_COLUMN_WIDTH = 80;
 const READOUT_ROW_SPACE = GAP + READOUT_HEIGHT + GAP;
 
+export function isWidePicture(pictureSize: Size | null): boolean {
+  const {width, height} = pictureSize ?? WIDE_PICTURE;
+  return width > height;
+}
+
 /** The full width under the top bar, as high as `pictureSize` needs but ending by `maximumBottom`. */
 export function computePortraitLiveView(
   input: LayoutInput,
@@ -41,8 +46,8 @@ function computeArc(input: LayoutInput, content: Rect): ArcLayout {
   const picture = computePortraitLiveView(input, WIDE_PICTURE, Infinity);
   const freeHeight =
     getBottom(content) - getBottom(picture) - READOUT_ROW_SPACE;
-  const hasRoom = freeHeight >= getArcHeight(LARGE_ARC);
-  return computeArcLayout(content, hasRoom ? LARGE_ARC : COMPACT_ARC);
+  const hasSpace = freeHeight >= getArcHeight(LARGE_ARC);
+  return computeArcLayout(content, hasSpace ? LARGE_ARC : COMPACT_ARC);
 }
 
 function computeControls(readoutRow: Rect, arc: ArcLayout): ControlLayout {
@@ -62,12 +67,12 @@ function computeControls(readoutRow: Rect, arc: ArcLayout): ControlLayout {
   };
 }
 
-/** A wide picture stands above the controls. A square or tall one extends behind them. */
+/** A wide picture is above the controls. A square or tall one extends behind them. */
 export function computePortraitLayout(input: LayoutInput): MonitorLayout {
   const content = computeBodyArea(input);
   const arc = computeArc(input, content);
   const pictureSize = input.pictureSize ?? WIDE_PICTURE;
-  const isWide = pictureSize.width > pictureSize.height;
+  const isWide = isWidePicture(pictureSize);
   const liveView = isWide
     ? computePortraitLiveView(
         input,

@@ -1,8 +1,12 @@
 import type {Rect} from '../../../helpers/geometry';
 import {MINIMUM_TOUCH_SIZE} from '../../../helpers/theme';
 import {GAP, SMALL_GAP, TOAST_HEIGHT} from './metrics';
-import {computeOverlayLayout, excludeBannerRow} from './overlayLayout';
-import {insetRect} from './rects';
+import {
+  computeOverlayLayout,
+  computeStatusRect,
+  excludeBannerRow,
+} from './overlayLayout';
+import {getBottom, insetRect} from './rects';
 import {computeDockedScopes} from './scopeLayout';
 import type {LayoutInput, OverlayLayout} from './types';
 
@@ -30,18 +34,21 @@ export function computePortraitOverlays(
     bannerHeight: 0,
     scopeKinds: [],
   });
-  const banner = {...dock, height: input.bannerHeight};
   const scopeArea = excludeBannerRow(dock, input.bannerHeight);
-  const dockedToast = {
-    ...dock,
-    y: dock.y + MINIMUM_DOCK_HEIGHT - TOAST_HEIGHT,
-    height: TOAST_HEIGHT,
-  };
+  const scopes = computeDockedScopes(input.scopeKinds, scopeArea);
+  const toastTop = Math.max(
+    dock.y + MINIMUM_DOCK_HEIGHT - TOAST_HEIGHT,
+    ...Object.values(scopes).map(scope => getBottom(scope) + SMALL_GAP),
+  );
+  const dockedToast = {...dock, y: toastTop, height: TOAST_HEIGHT};
   return {
     ...pictureOverlays,
-    banner,
-    scopes: computeDockedScopes(input.scopeKinds, scopeArea),
-    toast: input.scopeKinds.length > 0 ? pictureOverlays.toast : dockedToast,
-    status: space.area,
+    banner: {...dock, height: input.bannerHeight},
+    scopes,
+    toast:
+      getBottom(dockedToast) <= getBottom(dock)
+        ? dockedToast
+        : pictureOverlays.toast,
+    status: computeStatusRect(space),
   };
 }

@@ -8,7 +8,7 @@ import {
   TOAST_HEIGHT,
   WIDE_PICTURE,
 } from './metrics';
-import {computeOverlayLayout} from './overlayLayout';
+import {computeOverlayLayout, computeStatusRect} from './overlayLayout';
 import {computePortraitLiveView} from './portraitLayout';
 import {getBottom, getCenter, insetRect, limitWidth, moveEdges} from './rects';
 import {computeTopBarLayout} from './topBarLayout';
@@ -56,7 +56,10 @@ export function computeSideSheetLayout(input: LayoutInput): MonitorLayout {
       bottom: getBottom(column) - LEGEND_SIZE.height - TOAST_HEIGHT - 2 * GAP,
     }),
   );
-  const area = insetRect(liveView, SMALL_GAP, SMALL_GAP);
+  const space = {
+    area: insetRect(liveView, SMALL_GAP, SMALL_GAP),
+    picture: liveView,
+  };
   const legendRow = {
     ...column,
     y: getBottom(liveView) + GAP,
@@ -66,10 +69,11 @@ export function computeSideSheetLayout(input: LayoutInput): MonitorLayout {
     liveView,
     sheet,
     overlays: {
-      ...computeOverlayLayout(
-        {area, picture: liveView},
-        {...input, bannerHeight: 0, hasLegend: false},
-      ),
+      ...computeOverlayLayout(space, {
+        ...input,
+        bannerHeight: 0,
+        hasLegend: false,
+      }),
       banner: {
         ...column,
         y: liveView.y - SMALL_GAP - input.bannerHeight,
@@ -81,7 +85,7 @@ export function computeSideSheetLayout(input: LayoutInput): MonitorLayout {
         y: input.hasLegend ? getBottom(legendRow) + GAP : legendRow.y,
         height: TOAST_HEIGHT,
       },
-      status: area,
+      status: computeStatusRect(space),
     },
   };
 }

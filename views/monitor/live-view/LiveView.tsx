@@ -36,7 +36,6 @@ export const LiveView: FC<{rect: Rect}> = ({rect}) => {
           style={[
             getRectStyle(transform.visibleRect),
             hasPicture ? styles.scrim : styles.blank,
-            isPictureShown && styles.lightScrim,
           ]}
         />
       )}
@@ -56,7 +55,5 @@ export const LiveView: FC<{rect: Rect}> = ({rect}) => {
 const styles = StyleSheet.create({
   view: {overflow: 'hidden'},
   blank: {backgroundColor: colors.overlay},
-  // Dark enough for a status message to keep its contrast over a white picture.
-  scrim: {backgroundColor: colors.monitor, opacity: 0.8},
-  lightScrim: {opacity: 0.4},
+  scrim: {backgroundColor: colors.scrim},
 });

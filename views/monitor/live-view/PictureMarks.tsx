@@ -45,7 +45,7 @@ export const PictureMarks: FC<PictureMarksProps> = ({
     createSquare(mapToViewPoint(transform, point), RETICLE_SIZE);
 
   return (
-    <View style={[StyleSheet.absoluteFill, overlayStyles.untouchable]}>
+    <View style={[StyleSheet.absoluteFill, overlayStyles.pointerEventsNone]}>
       {trackingBox !== null && (
         <LabelledFrame
           rect={mapToViewRect(transform, trackingBox)}
@@ -83,5 +83,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.text,
     borderRadius: radii.badge,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.scrim,
   },
 });

@@ -84,16 +84,8 @@ export function mapToPicturePoint(
   {visibleRect, pictureRect, isMirrored}: PictureTransform,
   point: Point,
 ): PicturePoint {
-  const x = clampValue(
-    point.x,
-    visibleRect.x,
-    visibleRect.x + visibleRect.width,
-  );
-  const y = clampValue(
-    point.y,
-    visibleRect.y,
-    visibleRect.y + visibleRect.height,
-  );
+  const x = clampValue(point.x, visibleRect.x, getRight(visibleRect));
+  const y = clampValue(point.y, visibleRect.y, getBottom(visibleRect));
   return {
     x: mirrorFraction((x - pictureRect.x) / pictureRect.width, isMirrored),
     y: (y - pictureRect.y) / pictureRect.height,
@@ -112,7 +104,7 @@ export function mapToViewRect(
   return createRectBetween(mapCorner(-1), mapCorner(1));
 }
 
-/** The part of `rect` that lies on the black bars is cut off. */
+/** The part of `rect` on the black bars is clipped. */
 export function mapToPictureBox(
   transform: PictureTransform,
   rect: Rect,
@@ -131,8 +123,8 @@ export function isOnPicture(
 ): boolean {
   return (
     x >= visibleRect.x &&
-    x <= visibleRect.x + visibleRect.width &&
+    x <= getRight(visibleRect) &&
     y >= visibleRect.y &&
-    y <= visibleRect.y + visibleRect.height
+    y <= getBottom(visibleRect)
   );
 }

@@ -33,22 +33,22 @@ export const Padlock: FC<{rect: Rect}> = ({rect}) => {
   const [isPressed, setIsPressed] = useState(false);
   const isUnlocking = isLocked && isPressed;
 
-  const lock = (): void => {
+  const lockTouch = (): void => {
     haptics.playEffect('impact');
     dispatch(setTouchLocked(true));
   };
-  const unlock = (): void => {
+  const unlockTouch = (): void => {
     haptics.playEffect('success');
     dispatch(setTouchLocked(false));
     dispatch(dismissToast());
   };
-  useTimeout(unlock, UNLOCK_HOLD_MS, isUnlocking || null);
+  useTimeout(unlockTouch, UNLOCK_HOLD_MS, isUnlocking || null);
 
   const lockedProps = isLocked && {
     onPress: showUnlockHint,
     accessibilityActions: LOCKED_ACTIONS,
     onAccessibilityAction: ({nativeEvent}: AccessibilityActionEvent) =>
-      nativeEvent.actionName === 'unlock' ? unlock() : showUnlockHint(),
+      nativeEvent.actionName === 'unlock' ? unlockTouch() : showUnlockHint(),
   };
 
   return (
@@ -56,7 +56,7 @@ export const Padlock: FC<{rect: Rect}> = ({rect}) => {
       <MultiTouchButton
         aria-label={messages.lock.label}
         aria-selected={isLocked}
-        onPress={lock}
+        onPress={lockTouch}
         onPressedChange={setIsPressed}
         style={[
           getRectStyle(rect),

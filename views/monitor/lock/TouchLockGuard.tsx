@@ -11,7 +11,7 @@ import {TouchArea} from '../touch/TouchArea';
 import {useUnlockHint} from './useUnlockHint';
 
 /**
- * The one place that enforces the touch lock. While it is on, no touch or screen reader action
+ * The only component that enforces the touch lock. While it is on, no touch or screen reader action
  * reaches the children, and the tabs and Android Back are blocked.
  */
 export const TouchLockGuard: FC<PropsWithChildren> = ({children}) => {
@@ -33,7 +33,7 @@ export const TouchLockGuard: FC<PropsWithChildren> = ({children}) => {
         collapsable={false}
         style={[
           StyleSheet.absoluteFill,
-          isLocked && overlayStyles.untouchable,
+          isLocked && overlayStyles.pointerEventsNone,
         ]}>
         {children}
       </View>

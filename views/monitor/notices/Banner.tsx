@@ -15,7 +15,7 @@ export interface BannerProps extends PropsWithChildren {
   tone: keyof typeof TONES;
   icon: IconName;
   text: string;
-  /** Read by a screen reader in place of `text`. */
+  /** Read by a screen reader instead of `text`. */
   label?: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useIsLandscape} from '../../../components/useIsLandscape';
 import type {Rect} from '../../../helpers/geometry';
 import {getRectStyle} from '../layout/getRectStyle';
@@ -32,12 +33,15 @@ export const BannerRow: FC<BannerRowProps> = ({
 }) => {
   const mainStyle = [styles.main, !useIsLandscape() && styles.fullWidth];
   const isDismissible = warning === 'heatReminder';
+  useAnnouncement(warning && WARNING_BANNERS[warning].text);
 
   return (
     <View
       style={[
         getRectStyle(rect),
-        isDismissible ? overlayStyles.container : overlayStyles.untouchable,
+        isDismissible
+          ? overlayStyles.pointerEventsBoxNone
+          : overlayStyles.pointerEventsNone,
         styles.row,
       ]}>
       {warning && (

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {formatZoom} from '../../../helpers/format';
 import type {Rect} from '../../../helpers/geometry';
 import {useAppSelector} from '../../../store/hooks';
@@ -25,9 +26,11 @@ export const PictureBadges: FC<{rect: Rect}> = ({rect}) => {
     state =>
       selectIsPictureShown(state) && selectMonitorSettings(state).focusCheck,
   );
+  useAnnouncement(isFrozen ? messages.liveView.frozen : undefined);
 
   return (
-    <View style={[getRectStyle(rect), overlayStyles.untouchable, styles.row]}>
+    <View
+      style={[getRectStyle(rect), overlayStyles.pointerEventsNone, styles.row]}>
       {isFrozen && (
         <Banner
           tone="danger"
@@ -41,7 +44,7 @@ export const PictureBadges: FC<{rect: Rect}> = ({rect}) => {
           tone="active"
           icon="zoom-in"
           text={MAGNIFICATION_TEXT}
-          label={messages.liveView.focusCheck(MAGNIFICATION_TEXT)}
+          label={messages.liveView.formatFocusCheck(MAGNIFICATION_TEXT)}
           style={styles.badge}
         />
       )}

@@ -13,7 +13,7 @@ import {selectMonitorStatus} from '../status/monitorStatus';
 const HEAT_REMINDER_DELAY_MS = 45 * 60 * 1000;
 const BANNER_HEIGHT = 36;
 
-/** By falling priority. */
+/** In descending priority. */
 const WARNINGS = ['overheat', 'needsWifi', 'heatReminder'] as const;
 export type Warning = (typeof WARNINGS)[number];
 
@@ -58,13 +58,13 @@ export function useBanners(): Banners {
     };
   }, [isCameraActive]);
 
-  const isRaised: Record<Warning, boolean> = {
+  const isActive: Record<Warning, boolean> = {
     overheat,
     needsWifi,
     heatReminder: isReminderDue && !isCleanView,
   };
   return {
-    warning: WARNINGS.find(warning => isRaised[warning]),
+    warning: WARNINGS.find(warning => isActive[warning]),
     isExperimental: camera?.verified === false,
     dismissHeatReminder: () => setIsReminderDue(false),
   };

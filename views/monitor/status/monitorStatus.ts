@@ -34,7 +34,7 @@ export function selectMonitorStatus(state: RootState): MonitorStatus {
   return selectIsPictureFrozen(state) ? 'frozen' : 'live';
 }
 
-/** False while a status message takes the picture's place. */
+/** False while a status message replaces the picture. */
 export function selectIsPictureShown(state: RootState): boolean {
   const status = selectMonitorStatus(state);
   return status === 'live' || status === 'frozen';

@@ -90,7 +90,10 @@ export function useStatusMessage(): StatusMessage | null {
       return {
         icon: 'sync',
         iconColor: 'accent',
-        title: texts.reconnecting(reconnectAttempt, RECONNECT_DELAYS_MS.length),
+        title: texts.formatReconnecting(
+          reconnectAttempt,
+          RECONNECT_DELAYS_MS.length,
+        ),
         hint: texts.reconnectingHint,
         actions: [],
       };

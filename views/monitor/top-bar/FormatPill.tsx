@@ -20,7 +20,7 @@ export const FormatPill: FC = () => {
       style={[
         overlayStyles.surface,
         overlayStyles.pill,
-        overlayStyles.untouchable,
+        overlayStyles.pointerEventsNone,
       ]}>
       <ControlText variant="smallNumber">
         {`${formatText} · ${cardTimeText}`}

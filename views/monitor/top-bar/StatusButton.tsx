@@ -35,8 +35,8 @@ const STATUS_COLORS: Record<MonitorStatus, ColorRole> = {
 
 function describeBattery(batteryPct: number): string {
   return isBatteryLow(batteryPct)
-    ? texts.lowBattery(batteryPct)
-    : texts.battery(batteryPct);
+    ? texts.formatLowBattery(batteryPct)
+    : texts.formatBattery(batteryPct);
 }
 
 /** Connection state, battery and temperature warning. Opens the camera's details. */

@@ -19,7 +19,7 @@ import {StatusButton} from './StatusButton';
 const RECORD_LABEL_WIDTH = 264;
 const MODEL_NAME_WIDTH = 500;
 
-/** Leaves the padlock's rectangle empty: that button stands outside the touch lock. */
+/** Leaves the padlock's rectangle empty: that button is outside TouchLockGuard. */
 export const TopBar: FC<{layout: TopBarLayout}> = ({layout}) => {
   const {indicators, tabButtons, toolsButton} = layout;
   const {navigator} = useServices();
@@ -29,8 +29,12 @@ export const TopBar: FC<{layout: TopBarLayout}> = ({layout}) => {
   return (
     <>
       <View
-        style={[getRectStyle(indicators), overlayStyles.container, styles.row]}>
-        <View style={[overlayStyles.container, styles.statusGroup]}>
+        style={[
+          getRectStyle(indicators),
+          overlayStyles.pointerEventsBoxNone,
+          styles.row,
+        ]}>
+        <View style={[overlayStyles.pointerEventsBoxNone, styles.statusGroup]}>
           <StatusButton showsModel={indicators.width >= MODEL_NAME_WIDTH} />
           {tabButtons && <FormatPill />}
         </View>
@@ -66,7 +70,7 @@ export const TopBar: FC<{layout: TopBarLayout}> = ({layout}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SMALL_GAP},
-  // A format pill that does not fit wraps onto a hidden line; the camera's details also hold it.
+  // A format pill that does not fit wraps onto a hidden line; the camera's details also show it.
   statusGroup: {
     flex: 1,
     flexDirection: 'row',
