@@ -20,6 +20,7 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
     <ScrollView
       alwaysBounceVertical={false}
       indicatorStyle="white"
+      style={styles.scrollView}
       contentContainerStyle={styles.text}>
       <AppText role="heading" variant="heading">
         {title}
@@ -30,4 +31,8 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
   </Dialog>
 );
 
-const styles = StyleSheet.create({text: {gap: 8}, actions: {marginTop: 8}});
+const styles = StyleSheet.create({
+  scrollView: {flexGrow: 0},
+  text: {gap: 8},
+  actions: {marginTop: 8},
+});

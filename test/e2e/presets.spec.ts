@@ -8,7 +8,13 @@ import {
   openTabWithoutCamera,
   storePose,
 } from './support/presets';
-import {DEVICES, getButton, openMonitor, openPreview} from './support/preview';
+import {
+  DEVICES,
+  emulateDevice,
+  getButton,
+  openMonitor,
+  openPreview,
+} from './support/preview';
 
 /** A landscape keyboard with its suggestion strip, on a screen 360 pt high. */
 const KEYBOARD_HEIGHT = 230;
@@ -40,7 +46,7 @@ test('the rename field and its buttons fit above the keyboard at 640x360', async
   await getButton(page, 'Rename A').click();
 
   // An Android Modal keeps its full height under the keyboard.
-  await page.setViewportSize({width, height});
+  await emulateDevice(page, DEVICES.smallLandscape);
   await waitForStableLayout(page);
   const dialog = await page.getByRole('alertdialog').boundingBox();
   expect(dialog.y + dialog.height).toBeLessThan(height - KEYBOARD_HEIGHT);
