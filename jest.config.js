@@ -22,6 +22,8 @@ module.exports = {
     'node_modules/(?!(@?react-native|@shopify/react-native-skia|uilib-native|wix-react-native|@ant-design|@reduxjs|immer|react-redux|nanoevents))',
   ],
   fakeTimers: {enableGlobally: true},
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // Screen tests transform the whole app on first use when the cache is cold.
   testTimeout: 120000,
 };

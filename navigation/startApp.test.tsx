@@ -1,8 +1,8 @@
 import {act, fireEvent} from '@testing-library/react-native';
 import {Navigation} from 'react-native-navigation';
 
+import {advanceTime} from '../test/support/fakeClock';
 import {
-  advanceTime,
   getVisibleScreen,
   LANDSCAPE,
   pressButton,

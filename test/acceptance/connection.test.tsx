@@ -2,14 +2,13 @@ import {act} from '@testing-library/react-native';
 
 import {createFakeDevice} from '../fakes/createFakeDevice';
 import {CameraSimulator} from '../simulator/CameraSimulator';
+import {advanceTime, waitUntil} from '../support/fakeClock';
 import {
-  advanceTime,
   getVisibleScreen,
   pressButton,
   renderApp,
   renderConnect,
   renderMonitor,
-  waitUntil,
 } from '../support/renderApp';
 
 const getText = text => getVisibleScreen().getByText(text);

@@ -4,8 +4,8 @@ import {setPreset} from '../../store/presets';
 import {CameraSimulator} from '../simulator/CameraSimulator';
 import {recordCommands} from '../simulator/recordCommands';
 import {createPreset} from '../support/createPreset';
+import {advanceTime} from '../support/fakeClock';
 import {
-  advanceTime,
   getVisibleScreen,
   pressButton,
   renderMonitor,

@@ -3,8 +3,8 @@ import {screen, within} from '@testing-library/react-native';
 import {createFakeDevice} from '../fakes/createFakeDevice';
 import {MemoryStorage} from '../fakes/MemoryStorage';
 import {CameraSimulator} from '../simulator/CameraSimulator';
+import {advanceTime} from '../support/fakeClock';
 import {
-  advanceTime,
   getVisibleScreen,
   pressButton,
   pressSwitch,

@@ -5,8 +5,8 @@ import {saveCameraProfile} from '../../store/cameraProfiles';
 import {createFakeDevice} from '../fakes/createFakeDevice';
 import {FAKE_CAMERA, FakeCameraLink} from '../fakes/FakeCameraLink';
 import {FakeVideoSource} from '../fakes/FakeVideoSource';
+import {advanceTime} from '../support/fakeClock';
 import {
-  advanceTime,
   getVisibleScreen,
   pressButton,
   pressTab,

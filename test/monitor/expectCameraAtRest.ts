@@ -1,4 +1,4 @@
-import {advanceTime} from '../support/renderApp';
+import {advanceTime} from '../support/fakeClock';
 
 /** The lens also rests between two zoom targets, so the pose must hold for two command periods. */
 export async function expectCameraAtRest(camera) {

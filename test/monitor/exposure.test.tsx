@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {CameraSimulator} from '../simulator/CameraSimulator';
-import {advanceTime, pressElement} from '../support/renderApp';
+import {advanceTime} from '../support/fakeClock';
+import {pressElement} from '../support/renderApp';
 import {pressFingers, tapControl} from '../support/touchscreen';
 import {
   getButton,

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime, LANDSCAPE} from '../support/renderApp';
+import {advanceTime} from '../support/fakeClock';
+import {LANDSCAPE} from '../support/renderApp';
 import {pressFingers, tapControl} from '../support/touchscreen';
 import {renderMonitorScreen} from './renderMonitorScreen';
 

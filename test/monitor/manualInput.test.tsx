@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {advanceTime, LANDSCAPE, setWindowSize} from '../support/renderApp';
+import {advanceTime} from '../support/fakeClock';
+import {LANDSCAPE, setWindowSize} from '../support/renderApp';
 import {pressFingers, tapControl} from '../support/touchscreen';
 import {expectCameraAtRest} from './expectCameraAtRest';
 import {pressButton, renderMonitorScreen} from './renderMonitorScreen';

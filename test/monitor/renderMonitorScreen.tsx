@@ -1,11 +1,11 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 
-import {AppProviders} from '../../components/AppProviders';
 import {Monitor} from '../../views/monitor/Monitor';
 import {recordCommands} from '../simulator/recordCommands';
 import {launchConnectedStore} from '../support/launchStore';
 import {PORTRAIT, pressElement, setWindowSize} from '../support/renderApp';
+import {renderScreen} from '../support/renderScreen';
 
 export const getButton = (name: string) => screen.getByRole('button', {name});
 export const pressButton = (name: string) => pressElement(getButton(name));
@@ -19,14 +19,12 @@ export async function renderMonitorScreen({
   setWindowSize(windowSize);
   const app = await launch(options);
   const onRender = jest.fn();
-  render(
-    <AppProviders store={app.store} services={app.services}>
-      <Profiler id="Monitor" onRender={onRender}>
-        <Monitor />
-      </Profiler>
-    </AppProviders>,
+  await renderScreen(
+    <Profiler id="Monitor" onRender={onRender}>
+      <Monitor />
+    </Profiler>,
+    app,
   );
-  await act(() => jest.advanceTimersByTimeAsync(0));
   const commands = recordCommands(app.camera);
   const getCommands = (name: string) =>
     commands.filter(command => command.name === name);

@@ -3,13 +3,8 @@ import fc from 'fast-check';
 
 import {selectConnectionStatus} from '../../store/connection';
 import {setTouchLocked} from '../../store/monitor';
-import {
-  advanceTime,
-  LANDSCAPE,
-  PORTRAIT,
-  setWindowSize,
-  waitUntil,
-} from '../support/renderApp';
+import {advanceTime, waitUntil} from '../support/fakeClock';
+import {LANDSCAPE, PORTRAIT, setWindowSize} from '../support/renderApp';
 import {pressFingers, tapControl} from '../support/touchscreen';
 import {expectCameraAtRest} from './expectCameraAtRest';
 import {renderMonitorScreen} from './renderMonitorScreen';

@@ -5,7 +5,8 @@ import {setConnectionState} from '../../store/connection';
 import {connectCamera} from '../../store/connectionThunks';
 import {CameraSimulator} from '../simulator/CameraSimulator';
 import {launchStore} from '../support/launchStore';
-import {advanceTime, LANDSCAPE, waitUntil} from '../support/renderApp';
+import {advanceTime, waitUntil} from '../support/fakeClock';
+import {LANDSCAPE} from '../support/renderApp';
 import {pressFingers, tapControl} from '../support/touchscreen';
 import {
   getButton,

@@ -1,4 +1,4 @@
-export const listPoints = ({width, height}) =>
+const listPoints = ({width, height}) =>
   Array.from({length: width * height}, (_, index) => ({
     x: index % width,
     y: (index / width) | 0,

@@ -1,11 +1,16 @@
 const DEFAULT_TIMEOUT_MS = 120000;
-const POLL_INTERVAL_MS = 10;
+const DEFAULT_POLL_INTERVAL_MS = 10;
 
 let advanceClock: (durationMs: number) => Promise<unknown>;
+let pollIntervalMs: number;
 
-/** Jest and the benchmarks share the test set-up, and each registers its own fake clock. */
-export function registerFakeClock(advance: typeof advanceClock): void {
+/** Jest, the screen tests and the benchmarks share the test set-up, and each registers its own fake clock. */
+export function registerFakeClock(
+  advance: typeof advanceClock,
+  intervalMs: number = DEFAULT_POLL_INTERVAL_MS,
+): void {
   advanceClock = advance;
+  pollIntervalMs = intervalMs;
 }
 
 /** Advances the fake clock, and runs promise callbacks between the timers. */
@@ -18,11 +23,11 @@ export async function waitUntil(
   predicate: () => boolean,
   timeoutMs: number = DEFAULT_TIMEOUT_MS,
 ): Promise<void> {
-  for (let elapsedMs = 0; !predicate(); elapsedMs += POLL_INTERVAL_MS) {
+  for (let elapsedMs = 0; !predicate(); elapsedMs += pollIntervalMs) {
     if (elapsedMs >= timeoutMs) {
       throw new Error(`Still false after ${timeoutMs} ms: ${predicate}`);
     }
-    await advanceClock(POLL_INTERVAL_MS);
+    await advanceClock(pollIntervalMs);
   }
 }
 

@@ -23,27 +23,17 @@ import {createFakeDevice} from '../fakes/createFakeDevice';
 import {RecordingVideoDecoder} from '../fakes/RecordingVideoDecoder';
 import {CameraSimulator} from '../simulator/CameraSimulator';
 import {createMemoryTransports} from '../simulator/memoryTransports';
+import {advanceTime, waitUntil} from './fakeClock';
+import {registerScreenClock} from './screenClock';
 
 export const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
 
-const POLL_INTERVAL_MS = 100;
 const FIRST_TELEMETRY_DELAY_MS = 1500;
 
 mockNativeComponents();
 
-export const advanceTime = (durationMs: number) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-/** Advances simulated time until `predicate` holds. */
-export async function waitUntil(predicate: () => unknown, timeoutMs = 20000) {
-  for (let elapsedMs = 0; !predicate(); elapsedMs += POLL_INTERVAL_MS) {
-    if (elapsedMs >= timeoutMs) {
-      throw new Error(`Still false after ${timeoutMs} ms: ${predicate}`);
-    }
-    await advanceTime(POLL_INTERVAL_MS);
-  }
-}
+registerScreenClock();
 
 /** Queries within the screen that the user sees; hidden tabs stay mounted. */
 export const getVisibleScreen = () =>

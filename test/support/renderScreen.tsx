@@ -1,11 +1,12 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import {AppProviders} from '../../components/AppProviders';
+import {advanceTime} from './fakeClock';
+import {registerScreenClock} from './screenClock';
 
 const SEGMENT_ANIMATION_MS = 500;
 
-export const advanceTime = (durationMs: number) =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
+registerScreenClock();
 
 export const pressControl = (role: string, name: string) =>
   fireEvent.press(screen.getByRole(role, {name}));

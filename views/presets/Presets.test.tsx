@@ -6,8 +6,8 @@ import {
   launchConnectedStore,
   launchStore,
 } from '../../test/support/launchStore';
+import {advanceTime} from '../../test/support/fakeClock';
 import {
-  advanceTime,
   pressControl,
   pressSegment,
   renderScreen,
