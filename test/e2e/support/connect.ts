@@ -30,6 +30,8 @@ export async function swipeRowOpen(page: Page, cameraName: string) {
   const touchscreen = await createTouchscreen(page);
   await touchscreen.pressFingers(start);
   await touchscreen.moveFingers(offsetPoint(start, -150, 0));
+  // A release in motion starts a fling, and Chromium sends no click for the tap that ends one.
+  await waitForStableLayout(page);
   await touchscreen.releaseFingers();
   await expect(getButton(page, `Forget ${cameraName}`)).toBeVisible();
   await waitForStableLayout(page);
