@@ -30,8 +30,10 @@ export async function swipeRowOpen(page: Page, cameraName: string) {
   const touchscreen = await createTouchscreen(page);
   await touchscreen.pressFingers(start);
   await touchscreen.moveFingers(offsetPoint(start, -150, 0));
-  // A release in motion starts a fling, and Chromium sends no click for the tap that ends one.
+  // A pause and a 1 pt move release at almost no velocity. The velocity of unevenly timed moves can
+  // close the row again, or start a fling, after which Chromium sends no click for the next tap.
   await waitForStableLayout(page);
+  await touchscreen.moveFingers(offsetPoint(start, -151, 0));
   await touchscreen.releaseFingers();
   await expect(getButton(page, `Forget ${cameraName}`)).toBeVisible();
   await waitForStableLayout(page);
