@@ -26,3 +26,7 @@ export function fitRect(content: Size, bounds: Rect): Rect {
     height,
   };
 }
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}

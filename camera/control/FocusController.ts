@@ -1,3 +1,4 @@
+import {getDistance} from '../../helpers/geometry';
 import type {CommandResult} from '../CameraLink';
 import type {FocusMode, PicturePoint} from '../types';
 import type {ControlContext} from './ControlContext';
@@ -8,10 +9,7 @@ function isSamePoint(
   first: PicturePoint,
   second: PicturePoint | null,
 ): boolean {
-  return (
-    second !== null &&
-    Math.hypot(first.x - second.x, first.y - second.y) <= POINT_TOLERANCE
-  );
+  return second !== null && getDistance(first, second) <= POINT_TOLERANCE;
 }
 
 /** Changes the focus mode and point, each as a pending setting. */

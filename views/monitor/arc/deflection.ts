@@ -1,6 +1,5 @@
 import type {StickDeflection} from '../../../camera/types';
-import type {Point} from '../../../helpers/geometry';
-import {getDistance} from '../../../helpers/getDistance';
+import {getDistance, type Point} from '../../../helpers/geometry';
 import {clampValue} from '../../../helpers/math';
 
 export const KNOB_SIZE_FRACTION = 0.44;

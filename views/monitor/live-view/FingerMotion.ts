@@ -2,8 +2,7 @@ import {
   type CameraControl,
   ZOOM_DOUBLINGS_PER_SECOND,
 } from '../../../camera/control/CameraControl';
-import type {Point} from '../../../helpers/geometry';
-import {getDistance} from '../../../helpers/getDistance';
+import {getDistance, type Point} from '../../../helpers/geometry';
 import {RateMeter} from './RateMeter';
 
 /** A drag of 8 pt per 1/60 s is full speed. */

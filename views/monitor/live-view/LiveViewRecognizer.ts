@@ -1,5 +1,4 @@
-import type {Point, Rect} from '../../../helpers/geometry';
-import {getDistance} from '../../../helpers/getDistance';
+import {getDistance, type Point, type Rect} from '../../../helpers/geometry';
 import {createRectBetween} from '../layout/rects';
 import type {TouchHandlers} from '../touch/FingerTracker';
 import {

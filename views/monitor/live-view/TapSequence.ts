@@ -1,5 +1,4 @@
-import type {Point} from '../../../helpers/geometry';
-import {getDistance} from '../../../helpers/getDistance';
+import {getDistance, type Point} from '../../../helpers/geometry';
 
 const DOUBLE_TAP_TIMEOUT_MS = 250;
 const DOUBLE_TAP_DISTANCE = 48;

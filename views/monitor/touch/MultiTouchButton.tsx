@@ -1,7 +1,6 @@
 import {type FC, useRef, useState} from 'react';
 
-import type {Point} from '../../../helpers/geometry';
-import {getDistance} from '../../../helpers/getDistance';
+import {getDistance, type Point} from '../../../helpers/geometry';
 import {overlayStyles} from '../overlayStyles';
 import type {TouchHandlers} from './FingerTracker';
 import {TouchArea, type TouchAreaProps} from './TouchArea';
